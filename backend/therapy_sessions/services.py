@@ -1,0 +1,94 @@
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, timedelta
+from uuid import UUID
+
+from django.utils import timezone
+
+from accounts.models import User
+from core.errors import IdConflictError, InvalidFieldError
+from exercises.catalogue import CATALOGUE, Exercise
+from patients.models import Patient
+from plans.models import PlanItem
+from therapy_sessions.models import Session
+
+MAX_SESSION_AGE = timedelta(days=365)
+
+
+@dataclass(frozen=True, kw_only=True)
+class SessionInput:
+    id: UUID
+    plan_item_id: UUID
+    device: str
+    started_at: datetime
+    duration_sec: int
+    metrics: dict[str, float]
+    effort: int
+    pain: int
+    patient_id: UUID | None = None
+    local_date: date | None = None
+    level: int | None = None
+    mood: int | None = None
+    therapist_note: str = ""
+
+
+def create_session(
+    *, patient: Patient, plan_item: PlanItem, recorded_by: User, session_input: SessionInput
+) -> tuple[Session, bool]:
+    """Store a session of the locked `patient`. Return the stored session and whether its id was new.
+
+    A session that a therapist records is supervised.
+    """
+    if session_input.patient_id not in (None, patient.pk):
+        raise InvalidFieldError("patientId", "planItemId does not belong to this patientId.")
+    _validate_against_exercise(session_input, CATALOGUE[plan_item.exercise_id])
+    started_at, local_date = _resolve_start(session_input)
+    session, is_created = Session.objects.get_or_create(
+        id=session_input.id,
+        defaults={
+            "patient": patient,
+            "plan_item": plan_item,
+            "exercise_id": plan_item.exercise_id,
+            "level": session_input.level or plan_item.level,
+            "device": session_input.device,
+            "supervised_by": recorded_by if recorded_by.is_therapist else None,
+            "therapist_note": session_input.therapist_note if recorded_by.is_therapist else "",
+            "started_at": started_at.astimezone(UTC),
+            "local_date": local_date,
+            "duration_sec": session_input.duration_sec,
+            "metrics": session_input.metrics,
+            "effort": session_input.effort,
+            "pain": session_input.pain,
+            "mood": session_input.mood,
+        },
+    )
+    if session.patient_id != patient.pk:
+        raise IdConflictError
+    return session, is_created
+
+
+def _validate_against_exercise(session_input: SessionInput, exercise: Exercise) -> None:
+    if not session_input.metrics.keys() <= set(exercise.metrics):
+        raise InvalidFieldError("metrics", f"{exercise.id} records only {', '.join(exercise.metrics)}.")
+    if not 0 <= session_input.metrics.get("score", 0) <= 100:
+        raise InvalidFieldError("metrics", "score must be from 0 to 100.")
+    if session_input.metrics.get("repetitionCount", 0) < 0:
+        raise InvalidFieldError("metrics", "repetitionCount must not be negative.")
+    if session_input.level is not None and not exercise.has_level(session_input.level):
+        raise InvalidFieldError(
+            "level", f"{exercise.id} has levels {exercise.min_level}-{exercise.max_level}."
+        )
+    if session_input.device not in exercise.devices:
+        raise InvalidFieldError("device", f"{exercise.id} does not run on a {session_input.device}.")
+
+
+def _resolve_start(session_input: SessionInput) -> tuple[datetime, date]:
+    """Return `started_at` and `local_date`, corrected if the device's clock was evidently wrong."""
+    now = timezone.now()
+    started_at, local_date = session_input.started_at, session_input.local_date
+    if not now - MAX_SESSION_AGE <= started_at <= now:
+        received_at = now.astimezone(started_at.tzinfo)
+        return received_at, received_at.date()
+    # No time zone is more than one calendar day away from another's date at the same instant.
+    if local_date is None or abs((local_date - started_at.date()).days) > 1:
+        return started_at, started_at.date()
+    return started_at, local_date

@@ -1,0 +1,1 @@
+"""Writes that span apps. Each is one transaction that locks the patient."""

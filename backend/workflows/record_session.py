@@ -1,0 +1,54 @@
+from datetime import date
+from uuid import UUID
+
+from django.db import transaction
+
+from accounts.models import User
+from patients.services import lock_patient, publish_patient_change
+from plans.selectors import resolve_plan_item_field
+from therapy_sessions.models import MIN_ALERT_PAIN, PainAlert, Session
+from therapy_sessions.pain_alerts import create_pain_alert
+from therapy_sessions.services import SessionInput, create_session
+from workflows.run_engine import refresh_recommendations
+
+
+@transaction.atomic
+def record_session(*, caller: User, session_input: SessionInput) -> tuple[Session, bool]:
+    """Store a session once, however often it is sent. Return it and whether its id was new."""
+    plan_item = resolve_plan_item_field(caller=caller, plan_item_id=session_input.plan_item_id)
+    patient = lock_patient(plan_item.plan.patient_id)
+    session, is_created = create_session(
+        patient=patient, plan_item=plan_item, recorded_by=caller, session_input=session_input
+    )
+    if not is_created:
+        return session, False
+
+    has_high_pain = session.pain >= MIN_ALERT_PAIN
+    if has_high_pain:
+        create_pain_alert(
+            patient=patient,
+            plan_item=plan_item,
+            alert_id=session.id,
+            pain=session.pain,
+            local_date=session.local_date,
+        )
+    if has_high_pain or session.supervised:
+        refresh_recommendations(patient)
+    publish_patient_change(patient)
+    return session, True
+
+
+@transaction.atomic
+def record_pain(
+    *, caller: User, alert_id: UUID, plan_item_id: UUID, pain: int, local_date: date | None = None
+) -> tuple[PainAlert, bool]:
+    """Raise an alert for an exercise that ended too early to be a session. Idempotent on `alert_id`."""
+    plan_item = resolve_plan_item_field(caller=caller, plan_item_id=plan_item_id)
+    patient = lock_patient(plan_item.plan.patient_id)
+    alert, is_created = create_pain_alert(
+        patient=patient, plan_item=plan_item, alert_id=alert_id, pain=pain, local_date=local_date
+    )
+    if is_created:
+        refresh_recommendations(patient)
+        publish_patient_change(patient)
+    return alert, is_created
