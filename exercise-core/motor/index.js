@@ -1,0 +1,4 @@
+import * as targetTapping from './targetTapping.js';
+
+export {targetTapping};
+export {computeThroughput} from './throughput.js';
