@@ -1,0 +1,30 @@
+import {Text} from 'react-native';
+
+import {useTheme} from '../src/theme';
+
+/**
+ * Text in a typography `variant`. `color` names a tone or a theme colour, such
+ * as "error" or "secondaryText".
+ */
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}) => {
+  const theme = useTheme();
+  return (
+    <Text
+      android_hyphenationFrequency="normal"
+      {...textProps}
+      style={[
+        theme.typography[variant],
+        {color: theme.resolveColor(color), textAlign: align},
+        style,
+      ]}
+    />
+  );
+};
+
+export default AppText;

@@ -1,0 +1,52 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+
+import QueryContent from './QueryContent';
+import Skeleton from './Skeleton';
+import StaleDataBanner from './StaleDataBanner';
+import {usePullToRefresh} from './usePullToRefresh';
+
+const getRowId = row => row.id;
+
+/** A virtualized list of a paged `query`, with its loading, error and empty states. */
+const PagedList = ({query, renderRow, emptyState, extraData}) => {
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <QueryContent queries={[query]}>
+      {rows => (
+        <>
+          <StaleDataBanner query={query} />
+          <FlashList
+            data={rows}
+            extraData={extraData}
+            keyExtractor={getRowId}
+            renderItem={({item}) => (
+              <View style={styles.row}>{renderRow(item)}</View>
+            )}
+            ListEmptyComponent={emptyState}
+            ListFooterComponent={
+              query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null
+            }
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={2}
+            // A row that moves to the top must become visible.
+            maintainVisibleContentPosition={{disabled: true}}
+            keyboardShouldPersistTaps="handled"
+            {...refreshProps}
+          />
+        </>
+      )}
+    </QueryContent>
+  );
+};
+
+const styles = StyleSheet.create({row: {paddingBottom: 10}});
+
+export default PagedList;

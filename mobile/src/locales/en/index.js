@@ -1,0 +1,15 @@
+export {default as assessment} from './assessment.json';
+export {default as auth} from './auth.json';
+export {default as catalogue} from './catalogue.json';
+export {default as common} from './common.json';
+export {default as errors} from './errors.json';
+export {default as help} from './help.json';
+export {default as library} from './library.json';
+export {default as motor} from './motor.json';
+export {default as patientDetail} from './patientDetail.json';
+export {default as patients} from './patients.json';
+export {default as plan} from './plan.json';
+export {default as player} from './player.json';
+export {default as recommendations} from './recommendations.json';
+export {default as settings} from './settings.json';
+export {default as today} from './today.json';

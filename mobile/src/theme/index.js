@@ -1,0 +1,49 @@
+import {createContext, useContext, useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+
+import {buildPaperTheme} from './libraryThemes';
+import {buildTheme} from './tokens';
+
+const MIN_WIDE_WIDTH_DP = 768;
+const MIN_LARGE_TEXT_SCALE = 1.25;
+
+const ThemeContext = createContext({
+  isDark: false,
+  audience: 'patient',
+  textScale: 1,
+  neglectSide: null,
+});
+
+/** Provides the theme. An omitted prop keeps the value of the enclosing provider. */
+export const ThemeProvider = ({children, ...overrides}) => {
+  const {isDark, audience, textScale, neglectSide} = {
+    ...useContext(ThemeContext),
+    ...overrides,
+  };
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_WIDTH_DP;
+  // Rows of labelled controls stack when this is true.
+  const isCramped = !isWide && textScale * fontScale >= MIN_LARGE_TEXT_SCALE;
+
+  const theme = useMemo(
+    () =>
+      buildTheme({isDark, audience, textScale, neglectSide, isWide, isCramped}),
+    [isDark, audience, textScale, neglectSide, isWide, isCramped],
+  );
+  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+};
+
+export const useTheme = () => useContext(ThemeContext);
+
+/** Returns `createStyles(theme)`, recomputed only when the theme changes. */
+export const useThemedStyles = createStyles => {
+  const theme = useTheme();
+  return useMemo(() => createStyles(theme), [createStyles, theme]);
+};
