@@ -1,0 +1,113 @@
+import {loadAccount} from './account';
+import {
+  buildRefusal,
+  createFakeServices,
+  createFakeStorage,
+} from '../../testing/fakeServices';
+import {loadInstallation, openAccountStore} from '../storage/stores';
+
+jest.useFakeTimers();
+
+const user = {id: 'patient-1', role: 'patient'};
+const grantCredentials = () => [
+  200,
+  {accessToken: 'access', refreshToken: 'refresh', user},
+];
+
+const startApp = async services => {
+  const {deviceId} = await loadInstallation(services);
+  return loadAccount({services, deviceId, isPinRequired: true});
+};
+
+const signInPatient = async routes => {
+  const services = createFakeServices({
+    'POST /auth/invite': grantCredentials,
+    ...routes,
+  });
+  const account = await startApp(services);
+  await account.redeemInvite({code: 'K7MR4WQ9', pin: '1234'});
+  const openStore = area => openAccountStore(services.storage, user.id, area);
+  return {services, account, openStore};
+};
+
+const submitFiveWrongPins = async account => {
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
+    await expect(account.submitPin('0000')).rejects.toMatchObject({
+      code: 'invalid_pin',
+    });
+  }
+};
+
+it('is locked after a cold start', async () => {
+  const {services} = await signInPatient();
+
+  expect((await startApp(services)).getState()).toMatchObject({
+    user,
+    isLocked: true,
+  });
+});
+
+it('keeps the lockout of five wrong PINs across a restart', async () => {
+  const {services} = await signInPatient();
+  await submitFiveWrongPins(await startApp(services));
+
+  const account = await startApp(services);
+
+  await expect(account.submitPin('1234')).rejects.toMatchObject({
+    code: 'locked_out',
+    retryAfter: 900,
+  });
+});
+
+it('accepts the PIN again after 15 minutes', async () => {
+  const account = await startApp((await signInPatient()).services);
+  await submitFiveWrongPins(account);
+  jest.advanceTimersByTime(15 * 60 * 1000);
+
+  await account.submitPin('1234');
+
+  expect(account.getState().isLocked).toBe(false);
+});
+
+it.each([
+  ['cache', []],
+  ['uploads', ['value']],
+])('leaves in the %s store after sign-out: %j', async (area, expected) => {
+  const {account, openStore} = await signInPatient();
+  await openStore(area).writeValue('name', 'value');
+
+  await account.signOut();
+
+  expect(await openStore(area).listValues()).toEqual(expected);
+});
+
+it('signs in again by PIN after sign-out', async () => {
+  const {account} = await signInPatient({'POST /auth/pin': grantCredentials});
+  await account.signOut();
+
+  await account.submitPin('1234');
+
+  expect(account.getState().user).toEqual(user);
+});
+
+it('erases the data of a deleted account', async () => {
+  const refuseRequest = () => buildRefusal(401, 'account_deleted');
+  const {account, services, openStore} = await signInPatient({
+    'GET /me': refuseRequest,
+    'POST /auth/refresh': refuseRequest,
+  });
+  await openStore('uploads').writeValue('name', 'value');
+
+  await expect(account.getState().connection.api.get('/me')).rejects.toThrow();
+
+  expect(await services.storage.getAllKeys()).toEqual(['device/installation']);
+  expect(await services.secureStorage.getAllKeys()).toEqual([]);
+});
+
+it('ignores Keychain entries from before a reinstall', async () => {
+  const {services} = await signInPatient();
+
+  const account = await startApp({...services, storage: createFakeStorage()});
+
+  expect(account.getState()).toMatchObject({user: null, registration: null});
+});

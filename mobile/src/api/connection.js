@@ -1,0 +1,84 @@
+import {refreshCredentials} from './auth';
+import {ApiError} from './errors';
+
+/**
+ * Opens the API for one sign-in. Its `api` never carries another account's
+ * token, and fails every request once it is closed.
+ */
+export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
+  let tokens = credentials;
+  let pendingRefresh = null;
+  let isClosed = false;
+
+  const getAuthorization = () => `Bearer ${tokens.accessToken}`;
+
+  const requireOpen = value => {
+    if (isClosed) {
+      throw new ApiError({
+        code: 'invalid_token',
+        detail: 'The connection is closed.',
+      });
+    }
+    return value;
+  };
+
+  const reportRefusal = async error => {
+    if (error.status === 401 && !isClosed) {
+      await onRefusal(error.code);
+    }
+    throw error;
+  };
+
+  const requestNewTokens = async () => {
+    tokens = await refreshCredentials(client, tokens.refreshToken).then(
+      requireOpen,
+      reportRefusal,
+    );
+    await onRefresh(tokens);
+  };
+
+  /** Renews the tokens. Concurrent callers share one request. */
+  const refreshTokens = () => {
+    pendingRefresh ??= requestNewTokens().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  };
+
+  const sendOnce = config =>
+    client
+      .request({
+        ...requireOpen(config),
+        headers: {Authorization: getAuthorization()},
+      })
+      .then(requireOpen);
+
+  const sendRequest = async config => {
+    const sentTokens = tokens;
+    try {
+      return await sendOnce(config);
+    } catch (error) {
+      if (error.status !== 401) {
+        throw error;
+      }
+      if (tokens === sentTokens) {
+        await refreshTokens();
+      }
+      return sendOnce(config).catch(reportRefusal);
+    }
+  };
+
+  return {
+    api: {
+      get: (url, config) => sendRequest({...config, method: 'get', url}),
+      post: (url, data) => sendRequest({method: 'post', url, data}),
+      patch: (url, data) => sendRequest({method: 'patch', url, data}),
+      delete: url => sendRequest({method: 'delete', url}),
+    },
+    getAccessToken: () => tokens.accessToken,
+    refreshTokens,
+    close: () => {
+      isClosed = true;
+    },
+  };
+};

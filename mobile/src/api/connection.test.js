@@ -1,0 +1,86 @@
+import {createClient} from './client';
+import {openConnection} from './connection';
+import {buildRefusal, createFakeHttpOptions} from '../../testing/fakeServices';
+
+const grantRefresh = () => [200, {accessToken: 'new', refreshToken: 'refresh'}];
+
+const requireNewToken = ({headers}) =>
+  headers.Authorization === 'Bearer new'
+    ? [200, {id: 'user-1'}]
+    : buildRefusal(401, 'invalid_token');
+
+const openWithExpiredToken = routes => {
+  const onRefusal = jest.fn();
+  const httpOptions = createFakeHttpOptions({
+    'GET /me': requireNewToken,
+    ...routes,
+  });
+  const connection = openConnection({
+    client: createClient({httpOptions, deviceId: 'device-1'}),
+    credentials: {accessToken: 'expired', refreshToken: 'refresh'},
+    onRefresh: jest.fn(),
+    onRefusal,
+  });
+  return {...connection, onRefusal};
+};
+
+it('repeats a request after refreshing the tokens', async () => {
+  const {api} = openWithExpiredToken({'POST /auth/refresh': grantRefresh});
+
+  expect(await api.get('/me')).toEqual({id: 'user-1'});
+});
+
+it('shares one refresh between concurrent requests', async () => {
+  const handleRefresh = jest.fn(grantRefresh);
+  const {api} = openWithExpiredToken({'POST /auth/refresh': handleRefresh});
+
+  await Promise.all([api.get('/me'), api.get('/me'), api.get('/me')]);
+
+  expect(handleRefresh).toHaveBeenCalledTimes(1);
+});
+
+it('reports a refused refresh', async () => {
+  const {api, onRefusal} = openWithExpiredToken({
+    'POST /auth/refresh': () => buildRefusal(401, 'account_inactive'),
+  });
+
+  await expect(api.get('/me')).rejects.toThrow();
+
+  expect(onRefusal).toHaveBeenCalledWith('account_inactive');
+});
+
+it('reports a second 401', async () => {
+  const {api, onRefusal} = openWithExpiredToken({
+    'POST /auth/refresh': grantRefresh,
+    'GET /me': () => buildRefusal(401, 'invalid_token'),
+  });
+
+  await expect(api.get('/me')).rejects.toThrow();
+
+  expect(onRefusal).toHaveBeenCalledWith('invalid_token');
+});
+
+it.each([
+  ['no response', undefined],
+  ['a 500', () => buildRefusal(500, 'server_error')],
+  ['an HTML 200', () => [200, '<html>Hotel Wi-Fi</html>']],
+  ['an HTML 401', () => [401, '<html>Proxy login</html>']],
+])('keeps the sign-in when the refresh gets %s', async (_, handleRefresh) => {
+  const {api, onRefusal} = openWithExpiredToken({
+    'POST /auth/refresh': handleRefresh,
+  });
+
+  await expect(api.get('/me')).rejects.toMatchObject({isPermanent: false});
+
+  expect(onRefusal).not.toHaveBeenCalled();
+});
+
+it('sends nothing once it is closed', async () => {
+  const handleRequest = jest.fn();
+  const {api, close} = openWithExpiredToken({'GET /me': handleRequest});
+  close();
+
+  await expect(api.get('/me')).rejects.toThrow('closed');
+
+  expect(handleRequest).not.toHaveBeenCalled();
+});

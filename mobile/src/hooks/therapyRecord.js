@@ -1,0 +1,39 @@
+import {useQuery} from '@tanstack/react-query';
+import {useCallback, useMemo} from 'react';
+
+import {useLocalDate} from './useLocalDate';
+import {getTherapyRecord} from '../api/me';
+import {useApi} from '../context/DeviceContext';
+import {useQueuedUploads} from '../context/SyncContext';
+import {buildToday} from '../schedule/today';
+import {queryKeys} from '../sync/queryKeys';
+import {addUploadsToRecord} from '../sync/therapyRecord';
+
+/** Queries the signed-in patient's record, with their queued uploads merged in. */
+export const useTherapyRecordQuery = () => {
+  const api = useApi();
+  const entries = useQueuedUploads();
+  const addQueuedUploads = useCallback(
+    record =>
+      addUploadsToRecord(
+        record,
+        entries.map(({kind, body}) => ({kind, record: body})),
+      ),
+    [entries],
+  );
+  return useQuery({
+    queryKey: queryKeys.therapyRecord,
+    queryFn: () => getTherapyRecord(api),
+    select: addQueuedUploads,
+    refetchOnMount: false,
+  });
+};
+
+/** Returns the record. The patient navigator has loaded it. */
+export const useTherapyRecord = () => useTherapyRecordQuery().data;
+
+export const useToday = () => {
+  const record = useTherapyRecord();
+  const localDate = useLocalDate();
+  return useMemo(() => buildToday(record, localDate), [record, localDate]);
+};

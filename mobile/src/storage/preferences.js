@@ -1,0 +1,25 @@
+import {createObservable} from './observable';
+import {openDeviceStore} from './stores';
+
+const DEFAULT_PREFERENCES = {
+  // null follows the account's language, or the system's before sign-in.
+  language: null,
+  textScale: 1,
+  colorScheme: 'system',
+  isPinRequired: true,
+};
+
+export const loadPreferences = async storage => {
+  const store = openDeviceStore(storage);
+  const {getState, setState, subscribe} = createObservable({
+    ...DEFAULT_PREFERENCES,
+    ...(await store.readValue('preferences')),
+  });
+
+  const updatePreferences = changes => {
+    setState({...getState(), ...changes});
+    return store.writeValue('preferences', getState());
+  };
+
+  return {getState, subscribe, updatePreferences};
+};

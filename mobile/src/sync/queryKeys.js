@@ -1,0 +1,22 @@
+export const queryKeys = {
+  exercises: ['exercises'],
+  therapyRecord: ['therapyRecord'],
+  patientLists: ['patientLists'],
+};
+
+/** Returns the key of a patient, or of one of their resources. */
+export const getPatientKey = (patientId, ...resource) => [
+  'patient',
+  patientId,
+  ...resource,
+];
+
+/** Refetches what is on screen about the patient, and marks the rest stale. */
+export const invalidatePatient = (queryClient, patientId) =>
+  Promise.all(
+    [
+      getPatientKey(patientId),
+      queryKeys.patientLists,
+      queryKeys.therapyRecord,
+    ].map(queryKey => queryClient.invalidateQueries({queryKey})),
+  );

@@ -1,0 +1,23 @@
+export const MIN_SESSION_DURATION_SEC = 30;
+const MIN_ALERT_PAIN = 7;
+
+export const isLongEnough = ({durationSec}) =>
+  durationSec >= MIN_SESSION_DURATION_SEC;
+
+export const isHighPain = ({pain}) => pain >= MIN_ALERT_PAIN;
+
+/**
+ * Returns the session before `session` with the same exercise and device.
+ * `sessions` is ordered oldest first.
+ */
+export const findPreviousSession = (sessions, session) =>
+  sessions.findLast(
+    candidate =>
+      candidate.id !== session.id &&
+      candidate.exerciseId === session.exerciseId &&
+      candidate.device === session.device &&
+      Date.parse(candidate.startedAt) <= Date.parse(session.startedAt),
+  );
+
+/** Returns whole minutes for display. Any saved session counts as at least 1. */
+export const convertToMinutes = durationSec => Math.round(durationSec / 60);
