@@ -30,7 +30,8 @@ def build_page_response(
     page_rows = list(rows[(page - 1) * PAGE_SIZE : page * PAGE_SIZE + 1])
     has_next_page = len(page_rows) > PAGE_SIZE
     next_url = replace_query_param(request.build_absolute_uri(), "page", page + 1) if has_next_page else None
-    return Response({"results": serializer_class(page_rows[:PAGE_SIZE], many=True).data, "next": next_url})
+    serializer = serializer_class(page_rows[:PAGE_SIZE], many=True, context={"request": request})
+    return Response({"results": serializer.data, "next": next_url})
 
 
 @cache

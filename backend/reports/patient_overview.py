@@ -44,7 +44,7 @@ def list_patient_overviews(
     therapist_id: UUID | None = None,
     needs_attention: bool | None = None,
 ) -> QuerySet[Patient]:
-    """Return the patients that match every given filter, those who need attention first.
+    """Return the patients that match every filter: those in pain, others who need attention, the rest.
 
     Archived patients appear only when `patient_id` or `status` asks for them.
     """
@@ -60,7 +60,7 @@ def list_patient_overviews(
         patients = patients.exclude(status=PatientStatus.ARCHIVED)
     for word in normalize_search_text(search).split():
         patients = patients.filter(search_text__contains=word)
-    return patients.order_by(F("needs_attention").desc(), "search_text", "pk")
+    return patients.order_by(Exists(_select_open_alerts()).desc(), F("needs_attention").desc(), "search_text", "pk")
 
 
 def get_patient_overview(*, caller: User, patient_id: UUID) -> Patient:

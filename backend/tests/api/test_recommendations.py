@@ -29,6 +29,12 @@ def tapping_path(raises):
     return f"/recommendations/{raises['target-tapping']['id']}"
 
 
+def test_list_returns_the_pending_recommendations(therapist_client, patient, raises):
+    page = therapist_client.get("/recommendations", {"patientId": patient.pk, "state": "pending"}).json()
+
+    assert {row["exerciseId"]: row for row in page["results"]} == raises
+
+
 def test_accepting_publishes_the_next_version(therapist_client, tapping_path):
     plan = therapist_client.post(f"{tapping_path}/accept").json()
 

@@ -1,0 +1,10 @@
+import {MOTOR_EXERCISES} from './motor';
+
+/**
+ * Each exercise of the catalogue, by id:
+ * - rules: its namespace in exercise-core.
+ * - Component: draws the task and forwards input. docs/exercises.md lists its props.
+ * - localeKey: the locale entry that holds its `steps` and plain `metrics` labels.
+ * - summaryMetrics: what the patient's Summary shows after the score.
+ */
+export const EXERCISES = {...MOTOR_EXERCISES};

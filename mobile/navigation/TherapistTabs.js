@@ -1,0 +1,36 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+
+import {renderTabBar, renderTabScene} from './options';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import PatientsScreen from '../screens/therapist/patients/PatientsScreen';
+import {useTheme} from '../src/theme';
+
+const Tab = createBottomTabNavigator();
+
+const TherapistTabs = () => {
+  const {t} = useTranslation();
+  const {isWide} = useTheme();
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderTabScene}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+      }}>
+      <Tab.Screen
+        name="Patients"
+        component={PatientsScreen}
+        options={{title: t('common.tabs.patients'), iconName: 'people'}}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{title: t('common.tabs.settings'), iconName: 'settings'}}
+      />
+    </Tab.Navigator>
+  );
+};
+
+export default TherapistTabs;

@@ -1,0 +1,74 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {object, string} from 'yup';
+
+import WelcomeIllustration from './WelcomeIllustration';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ErrorBanner from '../../components/ErrorBanner';
+import FormField from '../../components/fields/FormField';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import {usePasswordSignIn} from '../../src/hooks/auth';
+
+const schema = object({
+  email: string()
+    .trim()
+    .required('auth.therapist.emailRequired')
+    .email('auth.therapist.emailInvalid'),
+  password: string().required('auth.therapist.passwordRequired'),
+});
+
+const TherapistSignInScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const signIn = usePasswordSignIn();
+  const {control, handleSubmit, setFocus} = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: {email: '', password: ''},
+  });
+  const submitForm = handleSubmit(fields => signIn.mutate(fields));
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('auth.therapist.title')}
+          subtitle={t('auth.therapist.message')}
+          onBack={navigation.goBack}
+        />
+      }>
+      <WelcomeIllustration />
+      <Card>
+        <FormField
+          control={control}
+          name="email"
+          label={t('auth.therapist.email')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <FormField
+          control={control}
+          name="password"
+          label={t('auth.therapist.password')}
+          isPassword
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+        <ErrorBanner error={signIn.error} />
+        <Button
+          label={t('auth.therapist.submit')}
+          isLoading={signIn.isPending}
+          onPress={submitForm}
+        />
+      </Card>
+    </Screen>
+  );
+};
+
+export default TherapistSignInScreen;

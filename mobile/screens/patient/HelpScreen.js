@@ -1,0 +1,82 @@
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import {Column, Row} from '../../components/layout';
+import PictureTile from '../../components/PictureTile';
+import RichText from '../../components/RichText';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import {useAccount} from '../../src/context/DeviceContext';
+import {useToast} from '../../src/context/ToastContext';
+
+const STROKE_SIGN_PICTURES = {
+  face: 'face-with-diagonal-mouth',
+  arm: 'flexed-biceps',
+  speech: 'speech-balloon',
+  sight: 'eye',
+  balance: 'person-walking',
+};
+
+const HelpScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const {user, registration} = useAccount();
+  const {emergencyNumber, phoneNumber} = (user ?? registration.user).clinic;
+
+  // Many tablets cannot place calls.
+  const callNumber = number =>
+    Linking.openURL(`tel:${number.replace(/[^+\d]/g, '')}`).catch(() =>
+      showToast(t('help.usePhone', {number})),
+    );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('help.title')} onBack={navigation.goBack} />
+      }>
+      <AppText variant="heading" role="heading">
+        {t('help.signsTitle')}
+      </AppText>
+      <Card>
+        {Object.entries(STROKE_SIGN_PICTURES).map(([sign, picture]) => (
+          <Row key={sign}>
+            <PictureTile name={picture} size={52} />
+            <Column fill>
+              <RichText i18nKey={`help.signs.${sign}`} />
+            </Column>
+          </Row>
+        ))}
+      </Card>
+      <Button
+        variant="danger"
+        icon="call"
+        label={t('help.callEmergency', {number: emergencyNumber})}
+        onPress={() => callNumber(emergencyNumber)}
+      />
+      {phoneNumber !== '' && (
+        <>
+          <AppText variant="heading" role="heading">
+            {t('help.clinicTitle')}
+          </AppText>
+          <Button
+            variant="tonal"
+            icon="call-outline"
+            label={t('help.callClinic')}
+            onPress={() => callNumber(phoneNumber)}
+          />
+          <AppText variant="label" align="center">
+            {phoneNumber}
+          </AppText>
+        </>
+      )}
+      <AppText color="secondaryText" align="center">
+        {t('help.notMonitored')}
+      </AppText>
+    </Screen>
+  );
+};
+
+export default HelpScreen;

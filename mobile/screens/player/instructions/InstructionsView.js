@@ -1,0 +1,94 @@
+import {useTranslation} from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import ExerciseTile from '../../../components/ExerciseTile';
+import {Column} from '../../../components/layout';
+import {stripEmphasis} from '../../../components/RichText';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import {EXERCISES} from '../../../exercises/registry';
+import {useCatalogue} from '../../../src/hooks/catalogue';
+import {convertToMinutes} from '../../../src/therapy/sessions';
+import ListenButton from '../ListenButton';
+import StepList from './StepList';
+
+/**
+ * Explains an `assignment`: {profile, planItem, level, durationSec}.
+ * `children` are further ways to start it.
+ */
+const InstructionsView = ({
+  assignment,
+  needsRest = false,
+  onStart,
+  onBack,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const {profile, planItem, level, durationSec} = assignment;
+  const {exerciseId, patientInstructions, requiresAssistance} = planItem;
+  const exercise = useCatalogue()[exerciseId];
+  const steps = t(`${EXERCISES[exerciseId].localeKey}.steps`, {
+    returnObjects: true,
+  });
+
+  const header = (
+    <ScreenHeader
+      title={t(`catalogue.titles.${exerciseId}`)}
+      subtitle={`${t('common.minutes', {count: convertToMinutes(durationSec)})} · ${t('common.level', {level})}`}
+      onBack={onBack}>
+      <ListenButton
+        text={[...steps.map(stripEmphasis), patientInstructions].join(' ')}
+        isAutomatic={profile.aphasiaSupport}
+      />
+    </ScreenHeader>
+  );
+  const footer = (
+    <>
+      <Button
+        icon={requiresAssistance ? 'checkmark-circle' : 'play'}
+        label={t(
+          requiresAssistance
+            ? 'player.instructions.confirmAssistance'
+            : 'player.instructions.start',
+        )}
+        onPress={onStart}
+      />
+      {children}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {needsRest && (
+        <Banner
+          tone="error"
+          icon="bandage"
+          message={t('player.instructions.rest')}
+        />
+      )}
+      <Column isCentered>
+        <ExerciseTile exercise={exercise} size={200} />
+      </Column>
+      <StepList exerciseId={exerciseId} />
+      {patientInstructions !== '' && (
+        <Banner
+          tone="primary"
+          icon="chatbubble-ellipses"
+          title={t('player.instructions.fromTherapist')}>
+          <AppText>{patientInstructions}</AppText>
+        </Banner>
+      )}
+      {requiresAssistance && (
+        <Banner
+          tone="warning"
+          icon="people"
+          message={t('player.instructions.assistance')}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default InstructionsView;

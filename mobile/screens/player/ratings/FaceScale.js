@@ -1,0 +1,89 @@
+import {useTranslation} from 'react-i18next';
+import Svg, {Circle, Path} from 'react-native-svg';
+
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import {Column, Row} from '../../../components/layout';
+import {useTheme} from '../../../src/theme';
+
+// Both scales run from the happiest face down, and a high mood is a happy one.
+const VALUES_BY_QUESTION = {effort: [1, 2, 3, 4, 5], mood: [5, 4, 3, 2, 1]};
+const MOUTH_PATHS = [
+  'M12 23q8 11 16 0',
+  'M13 25q7 5 14 0',
+  'M13 26h14',
+  'M13 28q7 -5 14 0',
+  'M13 30q7 -11 14 0',
+];
+
+const Face = ({mouthPath, color}) => {
+  const stroke = useTheme().resolveColor(color);
+  return (
+    <Svg aria-hidden width={48} height={56} viewBox="-2 -2 44 44">
+      <Circle
+        cx={20}
+        cy={20}
+        r={18}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={2.4}
+      />
+      <Circle cx={14} cy={16} r={2.1} fill={stroke} />
+      <Circle cx={26} cy={16} r={2.1} fill={stroke} />
+      <Path
+        d={mouthPath}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={2.4}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+};
+
+/** The five answers for effort or mood, each with a face, a word and a number. */
+const FaceScale = ({question, value, onChange}) => {
+  const {t} = useTranslation();
+  return (
+    <Column
+      gap={10}
+      role="radiogroup"
+      aria-label={t(`player.ratings.${question}.title`)}>
+      {VALUES_BY_QUESTION[question].map((option, index) => {
+        const isSelected = option === value;
+        const label = t(`player.ratings.${question}.answer${option}`);
+        const color = isSelected ? 'primary' : 'text';
+        return (
+          <Card
+            key={option}
+            role="radio"
+            aria-label={`${option} ${label}`}
+            aria-checked={isSelected}
+            isSelected={isSelected}
+            tone={isSelected ? 'primary' : undefined}
+            onPress={() => onChange(option)}>
+            <Row>
+              <Face mouthPath={MOUTH_PATHS[index]} color={color} />
+              <AppText
+                variant="heading"
+                color={isSelected ? 'primary' : 'secondaryText'}>
+                {option}
+              </AppText>
+              <Column fill>
+                <AppText variant="heading" color={color}>
+                  {label}
+                </AppText>
+              </Column>
+              {isSelected && (
+                <Icon name="checkmark-circle" size={30} color="primary" />
+              )}
+            </Row>
+          </Card>
+        );
+      })}
+    </Column>
+  );
+};
+
+export default FaceScale;

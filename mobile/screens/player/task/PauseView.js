@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import {Column, Spacer} from '../../../components/layout';
+import ProgressRing from '../../../components/ProgressRing';
+import Screen from '../../../components/Screen';
+import {convertToMinutes, isLongEnough} from '../../../src/therapy/sessions';
+
+const PauseView = ({assignment, player}) => {
+  const {t} = useTranslation();
+  const progress = player.getProgress();
+  const doneMinutes = convertToMinutes(progress.durationSec);
+
+  const footer = (
+    <>
+      <Button
+        icon="play"
+        label={t('player.pause.resume')}
+        onPress={player.resume}
+      />
+      <Button
+        variant="tonal"
+        icon="flag"
+        label={t('player.pause.stop')}
+        onPress={() => player.finish()}
+      />
+      <Button
+        variant="dangerTonal"
+        icon="bandage"
+        label={t('player.pause.hurts')}
+        onPress={() => player.finish({isPainful: true})}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Spacer />
+      <Column isCentered>
+        <ProgressRing
+          share={progress.durationSec / assignment.durationSec}
+          size={200}
+          thickness={16}>
+          <AppText variant="display">{doneMinutes}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {t('player.pause.ofMinutes', {
+              minutes: convertToMinutes(assignment.durationSec),
+            })}
+          </AppText>
+        </ProgressRing>
+        <AppText variant="title" role="heading" align="center">
+          {t('player.pause.title')}
+        </AppText>
+        <AppText color="secondaryText" align="center">
+          {isLongEnough(progress)
+            ? t('player.pause.counts', {count: doneMinutes})
+            : t('player.pause.tooShort')}
+        </AppText>
+      </Column>
+      <Spacer />
+    </Screen>
+  );
+};
+
+export default PauseView;

@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {useDebouncedCallback} from 'use-debounce';
+
+import Chip from '../../../components/Chip';
+import SearchField from '../../../components/fields/SearchField';
+import {Column, Row} from '../../../components/layout';
+import {PATIENT_FILTERS, usePatientCounts} from '../../../src/hooks/patients';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+/** Holds the typed text itself, so that a keystroke does not render the list. */
+const PatientFilters = ({filter, onFilterChange, onSearchChange}) => {
+  const {t} = useTranslation();
+  const {data: counts} = usePatientCounts();
+  const [typedText, setTypedText] = useState('');
+  const submitSearch = useDebouncedCallback(onSearchChange, SEARCH_DEBOUNCE_MS);
+
+  const changeText = text => {
+    setTypedText(text);
+    submitSearch(text.trim());
+  };
+
+  return (
+    <Column gap={8}>
+      <SearchField
+        label={t('patients.search')}
+        value={typedText}
+        onChange={changeText}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled">
+        <Row gap={8} role="radiogroup" aria-label={t('patients.filters.label')}>
+          {PATIENT_FILTERS.map(name => (
+            <Chip
+              key={name}
+              label={`${t(`patients.filters.${name}`)} ${counts?.[name] ?? ''}`.trim()}
+              isSelected={name === filter}
+              onPress={() => onFilterChange(name)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+    </Column>
+  );
+};
+
+export default PatientFilters;
