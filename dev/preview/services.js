@@ -1,0 +1,48 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+import DateTimePicker from './DateTimePicker';
+
+const connectivity = {
+  subscribe: listener => {
+    const notifyListener = () => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', notifyListener, {
+      signal: controller.signal,
+    });
+    window.addEventListener('offline', notifyListener, {
+      signal: controller.signal,
+    });
+    notifyListener();
+    return () => controller.abort();
+  },
+};
+
+const locale = {
+  getLanguages: () => navigator.languages.map(tag => tag.split('-')[0]),
+};
+
+const speech = {
+  speak: async (text, languageTag) => {
+    speechSynthesis.cancel();
+    speechSynthesis.speak(
+      Object.assign(new SpeechSynthesisUtterance(text), {lang: languageTag}),
+    );
+  },
+  stop: async () => speechSynthesis.cancel(),
+};
+
+// A desktop browser has no vibration motor, and its screen needs no wake lock.
+const doNothing = () => {};
+
+/** Returns browser stand-ins for mobile/src/services. */
+export const createPreviewServices = () => ({
+  httpOptions: {baseURL: `${location.origin}/api`},
+  connectivity,
+  haptics: {playHit: doNothing, playSuccess: doNothing},
+  keepAwake: {activate: doNothing, deactivate: doNothing},
+  locale,
+  secureStorage: createAsyncStorage('keychain'),
+  speech,
+  storage: createAsyncStorage('mendway'),
+  DateTimePicker,
+});

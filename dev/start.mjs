@@ -1,0 +1,41 @@
+/** Prepares the development database and starts every process. Ctrl-C stops them all. */
+import {readFileSync} from 'node:fs';
+
+import concurrently from 'concurrently';
+
+import {ROOT_DIRECTORY, loadDemoData, prepareDatabase} from './backend.mjs';
+
+const COMMANDS = {
+  api: 'poetry -C backend run uvicorn config.asgi:application --port 8000 --reload --lifespan off --log-level warning',
+  celery:
+    'poetry -C backend run celery --app config --quiet worker --beat --pool solo --loglevel warning',
+  metro: 'npm run --silent start --workspace mobile -- --no-interactive',
+  preview: 'vite dev/preview --port 5173 --strictPort --logLevel warn',
+};
+
+const printAddressesAndLogins = () => {
+  const accounts = JSON.parse(
+    readFileSync(new URL('accounts.json', import.meta.url)),
+  );
+  console.log('App preview  http://localhost:5173');
+  console.log('API          http://localhost:8000');
+  console.table(accounts.therapists, [
+    'email',
+    'password',
+    'clinicName',
+    'isAdmin',
+  ]);
+  console.table(accounts.patients);
+};
+
+prepareDatabase();
+loadDemoData();
+printAddressesAndLogins();
+
+const {result} = concurrently(
+  Object.entries(COMMANDS).map(([name, command]) => ({name, command})),
+  {cwd: ROOT_DIRECTORY, killOthersOn: ['failure'], prefixColors: 'auto'},
+);
+result.catch(() => {
+  process.exitCode = 1;
+});

@@ -1,0 +1,87 @@
+import {publishPlan} from './support/api.mjs';
+import {
+  getButton,
+  getHeading,
+  signInPatient,
+  submitInviteCode,
+  submitPin,
+  tapButton,
+} from './support/app.mjs';
+import {expect, test} from './support/fixtures.mjs';
+
+test('a code works in lower case with a hyphen', async ({page, patient}) => {
+  const code = patient.inviteCode.toLowerCase();
+  await page.goto('/');
+
+  await submitInviteCode(page, ` ${code.slice(0, 4)}-${code.slice(4)}`);
+
+  await expect(getHeading(page, 'Choose a PIN')).toBeVisible();
+});
+
+test('an unreachable server is reported at sign-in', async ({page}) => {
+  await page.route('**/api/**', route => route.abort());
+  await page.goto('/');
+
+  await submitInviteCode(page, 'AAAA2222');
+
+  await expect(page.getByRole('alert')).toContainText("Can't connect");
+});
+
+test('a request without a response times out after 15 s', async ({page}) => {
+  await page.route('**/api/**', () => page.clock.fastForward(15000));
+  await page.clock.install();
+  await page.goto('/');
+
+  await submitInviteCode(page, 'AAAA2222');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'No answer came in 15 seconds',
+  );
+});
+
+test('a lost response does not use up the invite', async ({page, patient}) => {
+  await page.route(
+    '**/auth/invite',
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
+  await page.goto('/');
+  await submitInviteCode(page, patient.inviteCode);
+  await submitPin(page);
+  await submitPin(page);
+  await expect(page.getByRole('alert')).toContainText("Can't connect");
+
+  await submitPin(page);
+
+  await expect(getHeading(page, 'Hello, Rosa')).toBeVisible();
+});
+
+test('the PIN opens the cached plan without the server', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await publishPlan(therapist, patient);
+  await signInPatient(page, patient);
+  await tapButton(page, 'Start');
+  await page.route('**/api/**', route => route.abort());
+
+  await page.reload();
+  await submitPin(page);
+
+  await expect(getButton(page, 'Tap the targets, To do · 5 min')).toBeVisible();
+});
+
+test('archiving signs the patient out and says why', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await signInPatient(page, patient);
+  await therapist.api.post(`/patients/${patient.id}/archive`);
+
+  await page.reload();
+  await submitPin(page);
+
+  await expect(page.getByText('This account is closed')).toBeVisible();
+});

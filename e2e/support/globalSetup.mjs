@@ -1,0 +1,106 @@
+/** Starts the real server and the preview on a database and ports of their own. */
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+
+import {expect} from '@playwright/test';
+import getPort from 'get-port';
+
+import {startMailServer} from './mail.mjs';
+import {
+  ROOT_DIRECTORY,
+  prepareDatabase,
+  runPython,
+  startPython,
+} from '../../dev/backend.mjs';
+
+const VITE_ARGUMENTS = [
+  'dev/preview',
+  '--logLevel',
+  'error',
+  '--outDir',
+  path.join(ROOT_DIRECTORY, 'build/e2e/preview'),
+];
+
+const replacePath = (url, pathname) =>
+  Object.assign(new URL(url), {pathname}).href;
+
+const waitForUrl = url =>
+  expect(async () => expect((await fetch(url)).ok).toBe(true)).toPass({
+    timeout: 120000,
+    intervals: [250],
+  });
+
+const stopProcess = async child => {
+  if (child.kill()) {
+    await once(child, 'exit');
+  }
+};
+
+const startServers = async () => {
+  const [apiPort, previewPort, mailPort] = [
+    await getPort(),
+    await getPort(),
+    await getPort(),
+  ];
+  Object.assign(process.env, {
+    DATABASE_URL: replacePath(
+      process.env.DATABASE_URL,
+      `mendway_e2e_${apiPort}`,
+    ),
+    REDIS_URL: replacePath(
+      process.env.REDIS_URL,
+      process.env.TEST_REDIS_DATABASE,
+    ),
+    EMAIL_URL: `smtp://127.0.0.1:${mailPort}`,
+    PREVIEW_API_URL: `http://127.0.0.1:${apiPort}`,
+    PREVIEW_URL: `http://127.0.0.1:${previewPort}`,
+  });
+
+  const viteOptions = {cwd: ROOT_DIRECTORY, stdio: 'inherit'};
+  execFileSync(
+    'vite',
+    ['build', ...VITE_ARGUMENTS, '--emptyOutDir'],
+    viteOptions,
+  );
+  prepareDatabase();
+  const mailServer = await startMailServer(mailPort);
+  const children = [
+    startPython([
+      '-m',
+      'uvicorn',
+      'config.asgi:application',
+      `--port=${apiPort}`,
+      '--lifespan=off',
+      '--log-level=warning',
+    ]),
+    startPython([
+      '-m',
+      'celery',
+      '--app=config',
+      '--quiet',
+      'worker',
+      '--pool=solo',
+      '--loglevel=error',
+    ]),
+    spawn(
+      'vite',
+      [
+        'preview',
+        ...VITE_ARGUMENTS,
+        '--host=127.0.0.1',
+        `--port=${previewPort}`,
+      ],
+      {...viteOptions, stdio: ['pipe', 'ignore', 'ignore']},
+    ),
+  ];
+  await waitForUrl(`${process.env.PREVIEW_URL}/api/health`);
+
+  return async () => {
+    await Promise.all(children.map(stopProcess));
+    mailServer.close();
+    runPython(['-m', 'dev.database', 'drop']);
+  };
+};
+
+export default startServers;
