@@ -13,3 +13,6 @@ export * from './random.js';
 export * from './scoring.js';
 export * from './touches.js';
 export * from './motor/index.js';
+export * from './cognitive/index.js';
+export * from './paced/index.js';
+export * from './speech/index.js';

@@ -127,11 +127,24 @@ CELERY_BEAT_SCHEDULE = {
         "task": "workflows.tasks.delete_expired_attempt_counters",
         "schedule": timedelta(hours=1),
     },
+    "delete-overdue-patients": {
+        "task": "workflows.tasks.delete_overdue_patients",
+        "schedule": crontab(minute=30),
+    },
     "send-pending-mail": {
         "task": "notifications.tasks.send_pending_mail",
         "schedule": timedelta(minutes=1),
     },
 }
+
+# Instruction videos are on disk, or in any django-storages backend.
+STORAGES = {
+    "default": {
+        "BACKEND": env.str("MEDIA_STORAGE_BACKEND", default="django.core.files.storage.FileSystemStorage"),
+        "OPTIONS": env.json("MEDIA_STORAGE_OPTIONS", default={}),
+    }
+}
+MEDIA_ROOT = BASE_DIR / "media"
 
 vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
 EMAIL_TIMEOUT = 20

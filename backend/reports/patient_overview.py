@@ -60,7 +60,9 @@ def list_patient_overviews(
         patients = patients.exclude(status=PatientStatus.ARCHIVED)
     for word in normalize_search_text(search).split():
         patients = patients.filter(search_text__contains=word)
-    return patients.order_by(Exists(_select_open_alerts()).desc(), F("needs_attention").desc(), "search_text", "pk")
+    return patients.order_by(
+        Exists(_select_open_alerts()).desc(), F("needs_attention").desc(), "search_text", "pk"
+    )
 
 
 def get_patient_overview(*, caller: User, patient_id: UUID) -> Patient:

@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
 import DateTimePicker from './DateTimePicker';
+import {sharing} from './sharing';
 
 const connectivity = {
   subscribe: listener => {
@@ -42,6 +43,7 @@ export const createPreviewServices = () => ({
   keepAwake: {activate: doNothing, deactivate: doNothing},
   locale,
   secureStorage: createAsyncStorage('keychain'),
+  sharing,
   speech,
   storage: createAsyncStorage('mendway'),
   DateTimePicker,

@@ -1,4 +1,7 @@
+import {COGNITIVE_EXERCISES} from './cognitive';
 import {MOTOR_EXERCISES} from './motor';
+import {PACED_EXERCISES} from './paced';
+import {SPEECH_EXERCISES} from './speech';
 
 /**
  * Each exercise of the catalogue, by id:
@@ -7,4 +10,9 @@ import {MOTOR_EXERCISES} from './motor';
  * - localeKey: the locale entry that holds its `steps` and plain `metrics` labels.
  * - summaryMetrics: what the patient's Summary shows after the score.
  */
-export const EXERCISES = {...MOTOR_EXERCISES};
+export const EXERCISES = {
+  ...MOTOR_EXERCISES,
+  ...PACED_EXERCISES,
+  ...COGNITIVE_EXERCISES,
+  ...SPEECH_EXERCISES,
+};

@@ -59,6 +59,7 @@ export const createFakeServices = (routes = {}) => ({
   keepAwake: {activate: jest.fn(), deactivate: jest.fn()},
   locale: {getLanguages: () => ['en']},
   secureStorage: createFakeStorage(),
+  sharing: {shareText: jest.fn(), shareFile: jest.fn()},
   speech: {speak: jest.fn(async () => {}), stop: jest.fn(async () => {})},
   storage: createFakeStorage(),
   DateTimePicker: () => null,

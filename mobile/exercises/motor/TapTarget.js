@@ -9,19 +9,9 @@ import Animated, {
 
 import Picture from '../../components/Picture';
 import {useTheme} from '../../src/theme';
+import {getCircleStyle} from '../shared/circleStyle';
 
 const APPEAR_DURATION_MS = 150;
-
-export const getCircleStyle = ({x, y, diameter}) => {
-  'worklet';
-  return {
-    left: x - diameter / 2,
-    top: y - diameter / 2,
-    width: diameter,
-    height: diameter,
-    borderRadius: diameter / 2,
-  };
-};
 
 const TapTarget = ({target, scene}) => {
   const {t} = useTranslation();

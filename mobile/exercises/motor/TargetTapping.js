@@ -5,9 +5,9 @@ import {GestureDetector, useManualGesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import HitBurst, {useHitBurst} from './HitBurst';
 import TapTarget from './TapTarget';
 import {useServices} from '../../src/context/ServicesContext';
+import HitBurst, {useHitBurst} from '../shared/HitBurst';
 import Landscape from '../shared/Landscape';
 import {useActiveTimeout} from '../shared/useActiveTimeout';
 

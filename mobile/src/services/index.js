@@ -10,6 +10,7 @@ import {createConnectivity} from './connectivity';
 import {haptics} from './haptics';
 import {locale} from './locale';
 import {secureStorage} from './secureStorage';
+import {sharing} from './sharing';
 import {speech} from './speech';
 import {storage} from './storage';
 
@@ -24,6 +25,7 @@ export const createDeviceServices = () => {
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     locale,
     secureStorage,
+    sharing,
     speech,
     storage,
     DateTimePicker,

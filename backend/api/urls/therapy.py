@@ -47,7 +47,3 @@ urlpatterns = [
     path("pain-alerts", pain_alerts.PainAlertListView.as_view()),
     path("pain-alerts/<uuid:alert_id>/acknowledge", pain_alerts.PainAlertAcknowledgeView.as_view()),
 ]
-
-handler400 = "api.errors.handle_bad_request"
-handler404 = "api.errors.handle_unknown_path"
-handler500 = "api.errors.handle_server_error"

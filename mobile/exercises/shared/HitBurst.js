@@ -5,7 +5,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import {getCircleStyle} from './TapTarget';
+import {getCircleStyle} from './circleStyle';
 import {useTheme} from '../../src/theme';
 
 const BURST_DURATION_MS = 250;

@@ -1,0 +1,3 @@
+export const sharing = {
+  shareText: message => navigator.clipboard.writeText(message),
+};

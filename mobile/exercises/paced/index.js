@@ -1,0 +1,1 @@
+export const PACED_EXERCISES = {};
