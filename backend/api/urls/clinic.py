@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from api.views import clinic
+
+urlpatterns = [
+    path("therapists", clinic.TherapistListView.as_view()),
+]
