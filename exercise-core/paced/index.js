@@ -1,1 +1,2 @@
-export {};
+export * from './exercises.js';
+export * from './sets.js';
