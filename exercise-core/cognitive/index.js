@@ -1,1 +1,4 @@
-export {};
+import * as visualScanning from './visualScanning.js';
+
+export {visualScanning};
+export {computeCenterOfCancellation} from './centerOfCancellation.js';

@@ -1,4 +1,7 @@
+import * as reachAndDrag from './reachAndDrag.js';
 import * as targetTapping from './targetTapping.js';
 
-export {targetTapping};
+export {reachAndDrag, targetTapping};
+export {computePathEfficiency} from './pathEfficiency.js';
+export {computeSparc} from './sparc.js';
 export {computeThroughput} from './throughput.js';
