@@ -20,7 +20,7 @@ const AppText = ({
       {...textProps}
       style={[
         theme.typography[variant],
-        {color: theme.resolveColor(color), textAlign: align},
+        {color: theme.resolveColor(color), textAlign: align ?? theme.textAlign},
         style,
       ]}
     />

@@ -16,8 +16,9 @@ const Banner = ({
   children,
   ...containerProps
 }) => {
-  const {tones, radii, isCramped} = useTheme();
+  const {tones, radii, isCramped, neglectSide, rowDirection} = useTheme();
   const Container = containerProps.onPress ? Touchable : View;
+  const isActionBelow = isCramped || Boolean(neglectSide);
   const action = actionLabel && (
     <AppText variant="label" color={tone}>
       {actionLabel}
@@ -29,7 +30,11 @@ const Banner = ({
       {...containerProps}
       style={[
         styles.banner,
-        {backgroundColor: tones[tone].background, borderRadius: radii.card},
+        {
+          flexDirection: rowDirection,
+          backgroundColor: tones[tone].background,
+          borderRadius: radii.card,
+        },
       ]}>
       {icon && <Icon name={icon} size={26} color={tone} />}
       <Column gap={2} fill>
@@ -44,9 +49,9 @@ const Banner = ({
           </AppText>
         )}
         {children}
-        {isCramped && action}
+        {isActionBelow && action}
       </Column>
-      {!isCramped && action}
+      {!isActionBelow && action}
       {containerProps.onPress && !action && (
         <Icon name="chevron-forward" color={tone} />
       )}
@@ -56,7 +61,6 @@ const Banner = ({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     minHeight: 52,

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import AppText from './AppText';
-import {Column, Row} from './layout';
+import ItemRow from './ItemRow';
 import {useTheme} from '../src/theme';
 
 /** A title and a subtitle between optional `leading` and `trailing` elements. */
@@ -15,22 +15,16 @@ const ListRow = ({
 }) => {
   const {isPatient} = useTheme();
   return (
-    <Row style={styles.row}>
-      {leading}
-      <Column gap={0} fill>
-        <AppText variant={titleVariant ?? (isPatient ? 'heading' : 'label')}>
-          {title}
+    <ItemRow leading={leading} trailing={trailing} style={styles.row}>
+      <AppText variant={titleVariant ?? (isPatient ? 'heading' : 'label')}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant={isPatient ? 'body' : 'caption'} color={subtitleColor}>
+          {subtitle}
         </AppText>
-        {Boolean(subtitle) && (
-          <AppText
-            variant={isPatient ? 'body' : 'caption'}
-            color={subtitleColor}>
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
-      {trailing}
-    </Row>
+      )}
+    </ItemRow>
   );
 };
 

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import AppText from './AppText';
 import IconButton from './IconButton';
-import {Column, Row} from './layout';
+import ItemRow from './ItemRow';
 import {useTheme} from '../src/theme';
 
 /** A screen's title, with a back button if `onBack` is given, and `children` as actions. */
@@ -11,30 +11,25 @@ const ScreenHeader = ({title, subtitle, onBack, children}) => {
   const {t} = useTranslation();
   const {isPatient, isCramped} = useTheme();
   const isCompact = isCramped || (onBack && (!isPatient || Boolean(children)));
+  const backButton = onBack && (
+    <IconButton
+      icon="chevron-back"
+      label={t('common.back')}
+      onPress={() => onBack()}
+    />
+  );
 
   return (
-    <Row style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={() => onBack()}
-        />
-      )}
-      <Column gap={0} fill>
-        <AppText variant={isCompact ? 'subtitle' : 'title'} role="heading">
-          {title}
+    <ItemRow leading={backButton} trailing={children} style={styles.header}>
+      <AppText variant={isCompact ? 'subtitle' : 'title'} role="heading">
+        {title}
+      </AppText>
+      {subtitle && (
+        <AppText variant={isCompact ? 'caption' : 'body'} color="secondaryText">
+          {subtitle}
         </AppText>
-        {subtitle && (
-          <AppText
-            variant={isCompact ? 'caption' : 'body'}
-            color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
-      {children}
-    </Row>
+      )}
+    </ItemRow>
   );
 };
 

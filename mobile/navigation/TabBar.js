@@ -58,14 +58,22 @@ const TabBar = ({state, descriptors, navigation}) => {
   );
 };
 
-const createStyles = ({colors, tones, typography, isPatient}) =>
+const createStyles = ({
+  colors,
+  tones,
+  typography,
+  isPatient,
+  isWide,
+  neglectSide,
+  rowDirection,
+}) =>
   StyleSheet.create({
     bar: {
       borderTopWidth: 1,
       borderColor: colors.divider,
       backgroundColor: colors.surface,
     },
-    barTabs: {flexDirection: 'row'},
+    barTabs: {flexDirection: rowDirection},
     rail: {
       alignItems: 'center',
       gap: 16,
@@ -76,7 +84,13 @@ const createStyles = ({colors, tones, typography, isPatient}) =>
       backgroundColor: colors.surface,
     },
     railTabs: {gap: 8, minWidth: 76},
-    tab: {flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 8},
+    tab: {
+      alignItems: 'center',
+      gap: 2,
+      paddingVertical: 8,
+      // With neglect the tabs gather on the other side.
+      ...(neglectSide ? {paddingHorizontal: isWide ? 48 : 10} : {flexGrow: 1}),
+    },
     indicator: {
       width: 60,
       height: 32,

@@ -4,7 +4,7 @@ import {Linking} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import {Column, Row} from '../../components/layout';
+import ItemRow from '../../components/ItemRow';
 import PictureTile from '../../components/PictureTile';
 import RichText from '../../components/RichText';
 import Screen from '../../components/Screen';
@@ -42,12 +42,11 @@ const HelpScreen = ({navigation}) => {
       </AppText>
       <Card>
         {Object.entries(STROKE_SIGN_PICTURES).map(([sign, picture]) => (
-          <Row key={sign}>
-            <PictureTile name={picture} size={52} />
-            <Column fill>
-              <RichText i18nKey={`help.signs.${sign}`} />
-            </Column>
-          </Row>
+          <ItemRow
+            key={sign}
+            leading={<PictureTile name={picture} size={52} />}>
+            <RichText i18nKey={`help.signs.${sign}`} />
+          </ItemRow>
         ))}
       </Card>
       <Button

@@ -6,6 +6,7 @@ import {buildPaperTheme} from './libraryThemes';
 import {buildTheme} from './tokens';
 
 const MIN_WIDE_WIDTH_DP = 768;
+const MAX_SHORT_HEIGHT_DP = 480;
 const MIN_LARGE_TEXT_SCALE = 1.25;
 
 const ThemeContext = createContext({
@@ -21,15 +22,25 @@ export const ThemeProvider = ({children, ...overrides}) => {
     ...useContext(ThemeContext),
     ...overrides,
   };
-  const {width, fontScale} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   const isWide = width >= MIN_WIDE_WIDTH_DP;
+  // True for a phone in landscape.
+  const isShort = width > height && height <= MAX_SHORT_HEIGHT_DP;
   // Rows of labelled controls stack when this is true.
   const isCramped = !isWide && textScale * fontScale >= MIN_LARGE_TEXT_SCALE;
 
   const theme = useMemo(
     () =>
-      buildTheme({isDark, audience, textScale, neglectSide, isWide, isCramped}),
-    [isDark, audience, textScale, neglectSide, isWide, isCramped],
+      buildTheme({
+        isDark,
+        audience,
+        textScale,
+        neglectSide,
+        isWide,
+        isShort,
+        isCramped,
+      }),
+    [isDark, audience, textScale, neglectSide, isWide, isShort, isCramped],
   );
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
 

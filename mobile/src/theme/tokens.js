@@ -28,6 +28,18 @@ const FONT_SIZES = {
   },
 };
 
+// Text and rows start on the left, unless the patient neglects that side.
+const LEFT_ALIGNMENT = {
+  textAlign: 'left',
+  rowDirection: 'row',
+  startAlignment: 'flex-start',
+};
+const RIGHT_ALIGNMENT = {
+  textAlign: 'right',
+  rowDirection: 'row-reverse',
+  startAlignment: 'flex-end',
+};
+
 const buildTypography = (audience, textScale) => {
   const buildStyle = (sizeName, fontFamily, lineHeightRatio) => {
     const fontSize = Math.round(FONT_SIZES[audience][sizeName] * textScale);
@@ -50,11 +62,11 @@ const buildTypography = (audience, textScale) => {
   };
 };
 
-const getControlHeights = (audience, isWide) => {
+const getControlHeights = ({audience, isWide, isShort}) => {
   if (audience === 'therapist') {
     return {controlHeight: 48, secondaryControlHeight: 48};
   }
-  return isWide
+  return isWide && !isShort
     ? {controlHeight: 76, secondaryControlHeight: 64}
     : {controlHeight: 64, secondaryControlHeight: 56};
 };
@@ -73,6 +85,7 @@ export const buildTheme = options => {
     typography: buildTypography(audience, textScale),
     radii: {field: 12, card: 16, hero: 24, full: 999},
     gutter: audience === 'patient' || isWide ? 20 : 16,
-    ...getControlHeights(audience, isWide),
+    ...getControlHeights(options),
+    ...(options.neglectSide === 'left' ? RIGHT_ALIGNMENT : LEFT_ALIGNMENT),
   };
 };

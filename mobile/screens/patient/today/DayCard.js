@@ -70,7 +70,7 @@ const DayCard = ({today, goal, onStart}) => {
   );
 };
 
-const createStyles = ({colors, radii, isCramped}) =>
+const createStyles = ({colors, radii, isCramped, rowDirection}) =>
   StyleSheet.create({
     card: {
       gap: 16,
@@ -79,7 +79,7 @@ const createStyles = ({colors, radii, isCramped}) =>
       backgroundColor: colors.hero,
     },
     summary: {
-      flexDirection: isCramped ? 'column' : 'row',
+      flexDirection: isCramped ? 'column' : rowDirection,
       alignItems: 'center',
       gap: 16,
     },

@@ -8,10 +8,12 @@ import {useTherapyRecord} from '../../../src/hooks/therapyRecord';
 import {useLocalDate} from '../../../src/hooks/useLocalDate';
 import {useFormat} from '../../../src/locales/useFormat';
 import {computeStreak} from '../../../src/schedule/streak';
+import {useThemedStyles} from '../../../src/theme';
 
 const Greeting = () => {
   const {t} = useTranslation();
   const {formatWeekday} = useFormat();
+  const styles = useThemedStyles(createStyles);
   const record = useTherapyRecord();
   const localDate = useLocalDate();
   const streakDayCount = computeStreak(record, localDate);
@@ -41,9 +43,14 @@ const Greeting = () => {
   );
 };
 
-const styles = StyleSheet.create({
-  row: {justifyContent: 'space-between', paddingTop: 8},
-  text: {flexShrink: 1},
-});
+const createStyles = ({neglectSide, rowDirection}) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: rowDirection,
+      justifyContent: neglectSide ? 'flex-start' : 'space-between',
+      paddingTop: 8,
+    },
+    text: {flexShrink: 1},
+  });
 
 export default Greeting;

@@ -2,27 +2,27 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../../components/AppText';
-import {Column, Row} from '../../../components/layout';
+import ItemRow from '../../../components/ItemRow';
 import RichText from '../../../components/RichText';
 import {EXERCISES} from '../../../exercises/registry';
 import {useThemedStyles} from '../../../src/theme';
 
+const StepNumber = ({number}) => (
+  <View style={useThemedStyles(createStyles).number}>
+    <AppText variant="label" color="primary">
+      {number}
+    </AppText>
+  </View>
+);
+
 const StepList = ({exerciseId}) => {
   const {t} = useTranslation();
-  const styles = useThemedStyles(createStyles);
   const stepsKey = `${EXERCISES[exerciseId].localeKey}.steps`;
 
   return t(stepsKey, {returnObjects: true}).map((step, index) => (
-    <Row key={step}>
-      <View style={styles.number}>
-        <AppText variant="label" color="primary">
-          {index + 1}
-        </AppText>
-      </View>
-      <Column fill>
-        <RichText i18nKey={`${stepsKey}.${index}`} />
-      </Column>
-    </Row>
+    <ItemRow key={step} leading={<StepNumber number={index + 1} />}>
+      <RichText i18nKey={`${stepsKey}.${index}`} />
+    </ItemRow>
   ));
 };
 

@@ -45,6 +45,7 @@ const Face = ({mouthPath, color}) => {
 /** The five answers for effort or mood, each with a face, a word and a number. */
 const FaceScale = ({question, value, onChange}) => {
   const {t} = useTranslation();
+  const {rowDirection} = useTheme();
   return (
     <Column
       gap={10}
@@ -63,7 +64,7 @@ const FaceScale = ({question, value, onChange}) => {
             isSelected={isSelected}
             tone={isSelected ? 'primary' : undefined}
             onPress={() => onChange(option)}>
-            <Row>
+            <Row style={{flexDirection: rowDirection}}>
               <Face mouthPath={MOUTH_PATHS[index]} color={color} />
               <AppText
                 variant="heading"

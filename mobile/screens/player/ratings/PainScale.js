@@ -63,13 +63,13 @@ const PainScale = ({value, onChange}) => {
   );
 };
 
-const createStyles = ({colors, tones}) =>
+const createStyles = ({colors, tones, rowDirection}) =>
   StyleSheet.create({
     // The rows share the height, so that a small phone shows the whole scale at once.
     card: {flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden'},
     row: {
       flexGrow: 1,
-      flexDirection: 'row',
+      flexDirection: rowDirection,
       alignItems: 'center',
       gap: 8,
       minHeight: 44,

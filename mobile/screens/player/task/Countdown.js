@@ -5,11 +5,13 @@ import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import {Column} from '../../../components/layout';
 import ProgressRing from '../../../components/ProgressRing';
+import {useTheme} from '../../../src/theme';
 
 const COUNTDOWN_SEC = 3;
 
 const Countdown = ({onEnd}) => {
   const {t} = useTranslation();
+  const {isShort} = useTheme();
   const [remainingSec, setRemainingSec] = useState(COUNTDOWN_SEC);
   const handleEnd = useEffectEvent(onEnd);
 
@@ -29,7 +31,7 @@ const Countdown = ({onEnd}) => {
     <Column gap={24} fill isCentered style={styles.container}>
       <ProgressRing
         share={remainingSec / COUNTDOWN_SEC}
-        size={200}
+        size={isShort ? 140 : 200}
         thickness={16}>
         <AppText variant="display">{remainingSec}</AppText>
       </ProgressRing>

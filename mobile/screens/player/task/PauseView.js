@@ -5,10 +5,12 @@ import Button from '../../../components/Button';
 import {Column, Spacer} from '../../../components/layout';
 import ProgressRing from '../../../components/ProgressRing';
 import Screen from '../../../components/Screen';
+import {useTheme} from '../../../src/theme';
 import {convertToMinutes, isLongEnough} from '../../../src/therapy/sessions';
 
 const PauseView = ({assignment, player}) => {
   const {t} = useTranslation();
+  const {isShort} = useTheme();
   const progress = player.getProgress();
   const doneMinutes = convertToMinutes(progress.durationSec);
 
@@ -40,7 +42,7 @@ const PauseView = ({assignment, player}) => {
       <Column isCentered>
         <ProgressRing
           share={progress.durationSec / assignment.durationSec}
-          size={200}
+          size={isShort ? 176 : 200}
           thickness={16}>
           <AppText variant="display">{doneMinutes}</AppText>
           <AppText variant="caption" color="secondaryText">
