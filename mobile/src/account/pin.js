@@ -52,3 +52,6 @@ export const verifyPin = async (secretStore, userId, typedPin) => {
     await updateRecord({failureCount: 0});
   }
 };
+
+export const hasPin = async (secretStore, userId) =>
+  (await secretStore.readValue(getPinName(userId))) !== undefined;

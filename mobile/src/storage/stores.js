@@ -10,7 +10,7 @@ export const openSecretStore = secureStorage =>
 
 export const openDeviceStore = storage => createJsonStore(storage, 'device/');
 
-/** Opens one area of an account: cache, uploads, checkpoints or drafts. */
+/** Opens one `area` of an account, such as its cache or its uploads. */
 export const openAccountStore = (storage, userId, area) =>
   createJsonStore(storage, `account/${userId}/${area}/`);
 
