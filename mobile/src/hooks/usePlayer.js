@@ -115,6 +115,7 @@ export const usePlayer = ({rules, durationSec, onCheckpoint, onFinish}) => {
     exerciseProps: {
       random,
       roundIndex,
+      durationMs: durationSec * 1000,
       isPaused: phase !== 'playing',
       getActiveMs: clock.getActiveMs,
       onInput: clock.recordInput,
