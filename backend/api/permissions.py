@@ -4,6 +4,7 @@ from rest_framework.permissions import SAFE_METHODS, BasePermission
 from rest_framework.request import Request
 
 from accounts.models import User
+from headsets.models import Headset
 
 if TYPE_CHECKING:
     # rest_framework.views imports this module to resolve DEFAULT_PERMISSION_CLASSES.
@@ -35,6 +36,16 @@ class IsTherapist(BasePermission):
 class IsAdmin(BasePermission):
     def has_permission(self, request: Request, view: "APIView") -> bool:
         return isinstance(request.user, User) and request.user.is_admin
+
+
+class IsHeadset(BasePermission):
+    def has_permission(self, request: Request, view: "APIView") -> bool:
+        return isinstance(request.auth, Headset)
+
+
+class IsAdminOrReadingUser(BasePermission):
+    def has_permission(self, request: Request, view: "APIView") -> bool:
+        return isinstance(request.user, User) and (request.user.is_admin or request.method in SAFE_METHODS)
 
 
 class IsTherapistOrReadingPatient(BasePermission):

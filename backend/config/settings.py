@@ -30,6 +30,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -145,6 +146,14 @@ STORAGES = {
     }
 }
 MEDIA_ROOT = BASE_DIR / "media"
+
+# The only static files are the headset client's build. WhiteNoise warns about a missing STATIC_ROOT.
+HEADSET_BUILD_DIRECTORY = Path(env.str("HEADSET_BUILD_DIRECTORY", default=BASE_DIR.parent / "headset/dist"))
+STATIC_ROOT = HEADSET_BUILD_DIRECTORY if HEADSET_BUILD_DIRECTORY.is_dir() else None
+STATIC_URL = "/headset/"
+WHITENOISE_INDEX_FILE = True
+# Vite puts a content hash in the name of every file in assets/.
+WHITENOISE_IMMUTABLE_FILE_TEST = r"^/headset/assets/"
 
 vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
 EMAIL_TIMEOUT = 20

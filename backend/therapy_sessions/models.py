@@ -4,6 +4,7 @@ from django.utils import timezone
 from accounts.models import User
 from core.constraints import build_range_constraint
 from exercises.catalogue import ExerciseDevice
+from headsets.models import Headset
 from patients.models import Patient
 from plans.models import PlanItem
 
@@ -20,6 +21,7 @@ class Session(models.Model):
     exercise_id = models.CharField(max_length=40)
     level = models.PositiveSmallIntegerField()
     device = models.CharField(max_length=10, choices=ExerciseDevice.choices)
+    headset = models.ForeignKey(Headset, null=True, on_delete=models.PROTECT, related_name="+")
     supervised_by = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+")
     started_at = models.DateTimeField()
     local_date = models.DateField()

@@ -6,7 +6,9 @@ from django.utils import timezone
 
 from accounts.models import User
 from core.errors import IdConflictError, InvalidFieldError
-from exercises.catalogue import CATALOGUE, Exercise
+from exercises.catalogue import CATALOGUE, Exercise, ExerciseDevice
+from exercises.validation import validate_level, validate_metrics
+from headsets.models import Headset
 from patients.models import Patient
 from plans.models import PlanItem
 from therapy_sessions.models import Session
@@ -25,6 +27,7 @@ class SessionInput:
     effort: int
     pain: int
     patient_id: UUID | None = None
+    headset_id: UUID | None = None
     local_date: date | None = None
     level: int | None = None
     mood: int | None = None
@@ -41,6 +44,7 @@ def create_session(
     if session_input.patient_id not in (None, patient.pk):
         raise InvalidFieldError("patientId", "planItemId does not belong to this patientId.")
     _validate_against_exercise(session_input, CATALOGUE[plan_item.exercise_id])
+    _validate_headset(session_input, patient)
     started_at, local_date = _resolve_start(session_input)
     session, is_created = Session.objects.get_or_create(
         id=session_input.id,
@@ -50,6 +54,7 @@ def create_session(
             "exercise_id": plan_item.exercise_id,
             "level": session_input.level or plan_item.level,
             "device": session_input.device,
+            "headset_id": session_input.headset_id,
             "supervised_by": recorded_by if recorded_by.is_therapist else None,
             "therapist_note": session_input.therapist_note if recorded_by.is_therapist else "",
             "started_at": started_at.astimezone(UTC),
@@ -67,18 +72,21 @@ def create_session(
 
 
 def _validate_against_exercise(session_input: SessionInput, exercise: Exercise) -> None:
-    if not session_input.metrics.keys() <= set(exercise.metrics):
-        raise InvalidFieldError("metrics", f"{exercise.id} records only {', '.join(exercise.metrics)}.")
-    if not 0 <= session_input.metrics.get("score", 0) <= 100:
-        raise InvalidFieldError("metrics", "score must be from 0 to 100.")
-    if session_input.metrics.get("repetitionCount", 0) < 0:
-        raise InvalidFieldError("metrics", "repetitionCount must not be negative.")
-    if session_input.level is not None and not exercise.has_level(session_input.level):
-        raise InvalidFieldError(
-            "level", f"{exercise.id} has levels {exercise.min_level}-{exercise.max_level}."
-        )
+    validate_metrics(exercise=exercise, metrics=session_input.metrics, field_name="metrics")
+    if session_input.level is not None:
+        validate_level(exercise=exercise, level=session_input.level)
     if session_input.device not in exercise.devices:
         raise InvalidFieldError("device", f"{exercise.id} does not run on a {session_input.device}.")
+
+
+def _validate_headset(session_input: SessionInput, patient: Patient) -> None:
+    if session_input.headset_id is None:
+        return
+    if session_input.device != ExerciseDevice.HEADSET:
+        raise InvalidFieldError("headsetId", "headsetId requires device to be headset.")
+    # Any status and loan is accepted: both can change while the session waits in the upload queue.
+    if not Headset.objects.filter(id=session_input.headset_id, clinic_id=patient.clinic_id).exists():
+        raise InvalidFieldError("headsetId", "No headset has this id.")
 
 
 def _resolve_start(session_input: SessionInput) -> tuple[datetime, date]:

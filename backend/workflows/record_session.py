@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.models import User
+from headsets.job_states import acknowledge_result
 from patients.services import lock_patient, publish_patient_change
 from plans.selectors import resolve_plan_item_field
 from therapy_sessions.models import MIN_ALERT_PAIN, PainAlert, Session
@@ -23,6 +24,7 @@ def record_session(*, caller: User, session_input: SessionInput) -> tuple[Sessio
     if not is_created:
         return session, False
 
+    acknowledge_result(patient=patient, job_id=session.id)
     has_high_pain = session.pain >= MIN_ALERT_PAIN
     if has_high_pain:
         create_pain_alert(
@@ -49,6 +51,7 @@ def record_pain(
         patient=patient, plan_item=plan_item, alert_id=alert_id, pain=pain, local_date=local_date
     )
     if is_created:
+        acknowledge_result(patient=patient, job_id=alert.id)
         refresh_recommendations(patient)
         publish_patient_change(patient)
     return alert, is_created

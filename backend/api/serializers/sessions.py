@@ -9,6 +9,13 @@ METRIC_NAMES = sorted({name for exercise in CATALOGUE.values() for name in exerc
 MAX_METRIC_MAGNITUDE = 1e9
 
 
+def build_metrics_field() -> KeyedDictField:
+    return KeyedDictField(
+        allowed_keys=METRIC_NAMES,
+        child=NumberField(min_value=-MAX_METRIC_MAGNITUDE, max_value=MAX_METRIC_MAGNITUDE),
+    )
+
+
 class OwnSessionSerializer(CamelCaseSerializer):
     """A session as its patient sees it."""
 
@@ -18,6 +25,7 @@ class OwnSessionSerializer(CamelCaseSerializer):
     exercise_id = serializers.CharField()
     level = serializers.IntegerField()
     device = serializers.ChoiceField(ExerciseDevice.values)
+    headset_id = serializers.UUIDField(allow_null=True)
     supervised = serializers.BooleanField()
     supervised_by = serializers.UUIDField(source="supervised_by_id", allow_null=True)
     started_at = serializers.DateTimeField()
@@ -46,16 +54,14 @@ class NewSessionSerializer(CamelCaseSerializer):
     patient_id = serializers.UUIDField(required=False)
     plan_item_id = serializers.UUIDField()
     device = serializers.ChoiceField(ExerciseDevice.values)
+    headset_id = serializers.UUIDField(allow_null=True, required=False)
     started_at = OffsetDateTimeField()
     local_date = serializers.DateField(required=False)
     duration_sec = serializers.IntegerField(
         min_value=MIN_SESSION_DURATION_SEC, max_value=MAX_SESSION_DURATION_SEC
     )
     level = serializers.IntegerField(min_value=1, max_value=10, required=False)
-    metrics = KeyedDictField(
-        allowed_keys=METRIC_NAMES,
-        child=NumberField(min_value=-MAX_METRIC_MAGNITUDE, max_value=MAX_METRIC_MAGNITUDE),
-    )
+    metrics = build_metrics_field()
     effort = serializers.IntegerField(min_value=1, max_value=5)
     pain = serializers.IntegerField(min_value=0, max_value=10)
     mood = serializers.IntegerField(min_value=1, max_value=5, allow_null=True, required=False)
