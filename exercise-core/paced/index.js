@@ -1,2 +1,3 @@
 export * from './exercises.js';
+export * from './figure/scenes.js';
 export * from './sets.js';
