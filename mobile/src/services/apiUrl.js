@@ -8,12 +8,9 @@ const DEVELOPMENT_HOST = Platform.select({
 
 /** Returns the server's address. Babel inlines MENDWAY_API_URL at build time. */
 export const getApiUrl = () => {
-  const configuredUrl = process.env.MENDWAY_API_URL;
-  if (configuredUrl) {
-    return configuredUrl.replace(/\/$/, '');
+  const url = process.env.MENDWAY_API_URL ?? `http://${DEVELOPMENT_HOST}:8000`;
+  if (!__DEV__ && !url.startsWith('https://')) {
+    throw new Error(`A release needs an https:// MENDWAY_API_URL, not ${url}.`);
   }
-  if (__DEV__) {
-    return `http://${DEVELOPMENT_HOST}:8000`;
-  }
-  throw new Error('MENDWAY_API_URL must be set when a release is built.');
+  return url.replace(/\/$/, '');
 };

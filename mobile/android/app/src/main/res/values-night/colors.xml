@@ -1,0 +1,4 @@
+<resources>
+    <color name="primary">#BBA6FF</color>
+    <color name="background">#13111C</color>
+</resources>
