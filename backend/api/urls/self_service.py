@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from api.views import deletion_requests, media
+
+urlpatterns = [
+    path("me/deletion-request", deletion_requests.DeletionRequestView.as_view()),
+    path("media/<path:video_path>", media.VideoView.as_view()),
+]
