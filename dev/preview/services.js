@@ -1,7 +1,10 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
 import DateTimePicker from './DateTimePicker';
+import {files} from './files';
+import {notifications} from './notifications';
 import {sharing} from './sharing';
+import Video from './Video';
 
 const connectivity = {
   subscribe: listener => {
@@ -39,12 +42,15 @@ const doNothing = () => {};
 export const createPreviewServices = () => ({
   httpOptions: {baseURL: `${location.origin}/api`},
   connectivity,
+  files,
   haptics: {playHit: doNothing, playSuccess: doNothing},
   keepAwake: {activate: doNothing, deactivate: doNothing},
   locale,
+  notifications,
   secureStorage: createAsyncStorage('keychain'),
   sharing,
   speech,
   storage: createAsyncStorage('mendway'),
   DateTimePicker,
+  Video,
 });

@@ -1,5 +1,7 @@
 import {AxiosError} from 'axios';
 
+import {createFakeFiles} from './fakeFiles';
+
 /** Returns an in-memory storage with the methods of AsyncStorage. */
 export const createFakeStorage = (initialEntries = {}) => {
   const entries = new Map(Object.entries(initialEntries));
@@ -51,6 +53,7 @@ export const createFakeHttpOptions = routes => ({
 export const createFakeServices = (routes = {}) => ({
   httpOptions: createFakeHttpOptions(routes),
   connectivity: {subscribe: () => () => {}},
+  files: createFakeFiles(),
   haptics: {playHit: jest.fn(), playSuccess: jest.fn()},
   initialWindowMetrics: {
     frame: {x: 0, y: 0, width: 390, height: 844},
@@ -58,9 +61,17 @@ export const createFakeServices = (routes = {}) => ({
   },
   keepAwake: {activate: jest.fn(), deactivate: jest.fn()},
   locale: {getLanguages: () => ['en']},
+  notifications: {
+    isPermissionDenied: jest.fn(async () => false),
+    requestPermission: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
+    scheduleReminders: jest.fn(async () => {}),
+    cancelReminders: jest.fn(async () => {}),
+  },
   secureStorage: createFakeStorage(),
   sharing: {shareText: jest.fn(), shareFile: jest.fn()},
   speech: {speak: jest.fn(async () => {}), stop: jest.fn(async () => {})},
   storage: createFakeStorage(),
   DateTimePicker: () => null,
+  Video: () => null,
 });

@@ -6,11 +6,12 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ItemRow from '../../components/ItemRow';
 import PictureTile from '../../components/PictureTile';
-import RichText from '../../components/RichText';
+import RichText, {stripEmphasis} from '../../components/RichText';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import {useAccount} from '../../src/context/DeviceContext';
 import {useToast} from '../../src/context/ToastContext';
+import ListenButton from '../player/ListenButton';
 
 const STROKE_SIGN_PICTURES = {
   face: 'face-with-diagonal-mouth',
@@ -26,6 +27,11 @@ const HelpScreen = ({navigation}) => {
   const {user, registration} = useAccount();
   const {emergencyNumber, phoneNumber} = (user ?? registration.user).clinic;
 
+  const callLabel = t('help.callEmergency', {number: emergencyNumber});
+  const signsText = Object.keys(STROKE_SIGN_PICTURES)
+    .map(sign => stripEmphasis(t(`help.signs.${sign}`)))
+    .join('. ');
+
   // Many tablets cannot place calls.
   const callNumber = number =>
     Linking.openURL(`tel:${number.replace(/[^+\d]/g, '')}`).catch(() =>
@@ -35,7 +41,11 @@ const HelpScreen = ({navigation}) => {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('help.title')} onBack={navigation.goBack} />
+        <ScreenHeader title={t('help.title')} onBack={navigation.goBack}>
+          <ListenButton
+            text={`${t('help.signsTitle')} ${signsText}. ${callLabel}.`}
+          />
+        </ScreenHeader>
       }>
       <AppText variant="heading" role="heading">
         {t('help.signsTitle')}
@@ -52,7 +62,7 @@ const HelpScreen = ({navigation}) => {
       <Button
         variant="danger"
         icon="call"
-        label={t('help.callEmergency', {number: emergencyNumber})}
+        label={callLabel}
         onPress={() => callNumber(emergencyNumber)}
       />
       {phoneNumber !== '' && (

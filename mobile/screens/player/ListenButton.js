@@ -1,19 +1,13 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import IconButton from '../../components/IconButton';
-import {useSpeech} from '../../src/hooks/useSpeech';
+import {useAutomaticSpeech, useSpeech} from '../../src/hooks/useSpeech';
 
 /** Reads `text` aloud on a tap. With `isAutomatic` it also does so whenever `text` changes. */
 const ListenButton = ({text, isAutomatic = false}) => {
   const {t} = useTranslation();
   const speak = useSpeech();
-
-  useEffect(() => {
-    if (isAutomatic) {
-      speak(text);
-    }
-  }, [isAutomatic, speak, text]);
+  useAutomaticSpeech(text, isAutomatic);
 
   return (
     <IconButton

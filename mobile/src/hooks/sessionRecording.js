@@ -1,11 +1,14 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import moment from 'moment';
 import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
+import {useRemoveAllVideos} from './videos';
 import {useSync} from '../context/SyncContext';
 import {getLocalDate} from '../schedule/dates';
 import {isHighPain, isLongEnough} from '../therapy/sessions';
+
+const CHECKPOINTS_KEY = ['checkpoints'];
 
 /**
  * Fixes a session's identity at its start. Returns `saveCheckpoint(progress)`,
@@ -39,20 +42,53 @@ export const useSessionCheckpoint = ({profile, planItem, level}) => {
 };
 
 /**
+ * Returns the signed-in account's drafts that were never saved, oldest first.
+ * It reads them on mount only, so a running session is not among them.
+ */
+export const useInterruptedSessions = () => {
+  const {checkpointStore} = useSync();
+  const {data: drafts = []} = useQuery({
+    queryKey: CHECKPOINTS_KEY,
+    queryFn: async () =>
+      (await checkpointStore.listValues())
+        .filter(isLongEnough)
+        .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt)),
+    persister: undefined,
+    refetchOnMount: 'always',
+    refetchOnReconnect: false,
+    refetchOnWindowFocus: false,
+  });
+  return drafts;
+};
+
+/**
  * Returns the mutation that stores a rated session for upload. Of a session
  * under 30 s, only high pain is kept.
  */
 export const useSaveSession = () => {
-  const {queue, scheduler, checkpointStore} = useSync();
+  const {queryClient, queue, scheduler, checkpointStore} = useSync();
+  const removeAllVideos = useRemoveAllVideos();
+
+  // Storage errors do not name a full disk reliably, so any failure frees space once.
+  const enqueueUpload = (kind, session) =>
+    queue.enqueueUpload(kind, session).catch(async () => {
+      await removeAllVideos();
+      await queue.enqueueUpload(kind, session);
+    });
+
   return useMutation({
     mutationFn: async session => {
       if (isLongEnough(session)) {
-        await queue.enqueueUpload('session', session);
+        await enqueueUpload('session', session);
       } else if (isHighPain(session)) {
-        await queue.enqueueUpload('painAlert', session);
+        await enqueueUpload('painAlert', session);
       }
       scheduler.requestFlush();
       await checkpointStore.removeValues([session.id]);
+      await queryClient.invalidateQueries({
+        queryKey: CHECKPOINTS_KEY,
+        refetchType: 'all',
+      });
       return session;
     },
   });

@@ -5,9 +5,17 @@ import {useLocalDate} from './useLocalDate';
 import {getTherapyRecord} from '../api/me';
 import {useApi} from '../context/DeviceContext';
 import {useQueuedUploads} from '../context/SyncContext';
+import {
+  computeWeeklyGain,
+  listScoreSeries,
+  listWeeks,
+} from '../schedule/progress';
+import {computeStreak} from '../schedule/streak';
 import {buildToday} from '../schedule/today';
 import {queryKeys} from '../sync/queryKeys';
 import {addUploadsToRecord} from '../sync/therapyRecord';
+
+const PROGRESS_WEEK_COUNT = 4;
 
 /** Queries the signed-in patient's record, with their queued uploads merged in. */
 export const useTherapyRecordQuery = () => {
@@ -36,4 +44,18 @@ export const useToday = () => {
   const record = useTherapyRecord();
   const localDate = useLocalDate();
   return useMemo(() => buildToday(record, localDate), [record, localDate]);
+};
+
+export const useProgress = () => {
+  const record = useTherapyRecord();
+  const localDate = useLocalDate();
+  return useMemo(() => {
+    const weeks = listWeeks(record.sessions, localDate, PROGRESS_WEEK_COUNT);
+    return {
+      weeks,
+      gainMinutes: computeWeeklyGain(weeks, localDate),
+      streakDayCount: computeStreak(record, localDate),
+      scoreSeries: listScoreSeries(record.sessions),
+    };
+  }, [record, localDate]);
 };

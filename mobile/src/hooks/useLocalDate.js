@@ -14,6 +14,9 @@ const subscribeToClock = listener => {
   };
 };
 
+/** Returns `readValue()`, a primitive that depends on the clock, and renders again when it changes. */
+export const useClockValue = readValue =>
+  useSyncExternalStore(subscribeToClock, readValue);
+
 /** Returns today's date, and renders again at midnight or in a new time zone. */
-export const useLocalDate = () =>
-  useSyncExternalStore(subscribeToClock, getLocalDate);
+export const useLocalDate = () => useClockValue(getLocalDate);

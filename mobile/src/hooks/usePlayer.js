@@ -5,11 +5,9 @@ import {AppState} from 'react-native';
 import {useServices} from '../context/ServicesContext';
 import {createObservable} from '../storage/observable';
 import {createActiveClock} from '../therapy/activeClock';
+import {CHECKPOINT_INTERVAL_MS, isRestDue} from '../therapy/rounds';
 
 const TICK_INTERVAL_MS = 250;
-const CHECKPOINT_INTERVAL_MS = 10000;
-const MIN_ROUND_DURATION_MS = 120000;
-const MIN_REMAINING_MS_FOR_REST = 30000;
 
 /**
  * Runs one exercise: its clock, tally, pauses, rounds and checkpoints.
@@ -92,11 +90,8 @@ export const usePlayer = ({rules, durationSec, onCheckpoint, onFinish}) => {
 
   const onRestPoint = useCallback(() => {
     const activeMs = clock.getActiveMs();
-    const isRoundOver =
-      activeMs - roundStartMs.current >= MIN_ROUND_DURATION_MS;
     if (
-      isRoundOver &&
-      durationSec * 1000 - activeMs >= MIN_REMAINING_MS_FOR_REST
+      isRestDue({activeMs, roundStartMs: roundStartMs.current, durationSec})
     ) {
       roundStartMs.current = activeMs;
       setRoundIndex(index => index + 1);

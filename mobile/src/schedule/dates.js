@@ -6,6 +6,10 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 /** Returns the date of `instant`, by default now, in the device's time zone. */
 export const getLocalDate = instant => moment(instant).format(DATE_FORMAT);
 
+/** Returns the instant of `time` (HH:mm) on `localDate` in the device's time zone. */
+export const getLocalTimestamp = (localDate, time) =>
+  moment(`${localDate}T${time}`).valueOf();
+
 // Calendar arithmetic runs in UTC, where every day has 24 hours.
 export const addDays = (localDate, dayCount) =>
   moment.utc(localDate).add(dayCount, 'days').format(DATE_FORMAT);

@@ -1,6 +1,7 @@
 import {sum} from 'd3-array';
 
-import {listDueItems} from './dueItems';
+import {addDays} from './dates';
+import {WEEKDAY_INDEXES, listDueItems} from './dueItems';
 
 const DONE_SHARE = 0.8;
 const MIN_CONTINUATION_SEC = 60;
@@ -56,6 +57,20 @@ export const buildToday = ({plans, sessions, painAlerts}, localDate) => {
     remainingSec: sum(openItems, item => item.dueSec - item.doneSec),
   };
 };
+
+/** Tells why a day without a `nextItem` has nothing to do: restDay, painRest or allDone. */
+export const getDayOutcome = ({items}) => {
+  if (items.length === 0) {
+    return 'restDay';
+  }
+  return items.some(item => item.status === 'done') ? 'allDone' : 'painRest';
+};
+
+/** Returns the first date in the week after `localDate` with something to do, if there is one. */
+export const findNextPlanDate = (therapyRecord, localDate) =>
+  WEEKDAY_INDEXES.map(index => addDays(localDate, index + 1)).find(
+    date => buildToday(therapyRecord, date).nextItem,
+  );
 
 /** Returns how long to play `planItem`: one session, or less to finish the day's minutes. */
 export const getSessionDurationSec = (today, planItem) => {

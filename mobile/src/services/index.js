@@ -7,12 +7,15 @@ import {initialWindowMetrics} from 'react-native-safe-area-context';
 
 import {getApiUrl} from './apiUrl';
 import {createConnectivity} from './connectivity';
+import {files} from './files';
 import {haptics} from './haptics';
 import {locale} from './locale';
+import {createNotifications} from './notifications';
 import {secureStorage} from './secureStorage';
 import {sharing} from './sharing';
 import {speech} from './speech';
 import {storage} from './storage';
+import Video from './Video';
 
 /** Returns the native capabilities that App receives. */
 export const createDeviceServices = () => {
@@ -20,14 +23,17 @@ export const createDeviceServices = () => {
   return {
     httpOptions: {baseURL},
     connectivity: createConnectivity(`${baseURL}/health`),
+    files,
     haptics,
     initialWindowMetrics,
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     locale,
+    notifications: createNotifications(),
     secureStorage,
     sharing,
     speech,
     storage,
     DateTimePicker,
+    Video,
   };
 };

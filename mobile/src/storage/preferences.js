@@ -7,6 +7,8 @@ const DEFAULT_PREFERENCES = {
   textScale: 1,
   colorScheme: 'system',
   isPinRequired: true,
+  isReminderEnabled: true,
+  reminderTime: '10:00',
 };
 
 export const loadPreferences = async storage => {

@@ -7,16 +7,6 @@ import ProgressRing from '../../../components/ProgressRing';
 import {useTheme, useThemedStyles} from '../../../src/theme';
 import {convertToMinutes} from '../../../src/therapy/sessions';
 
-const getDayState = ({items, nextItem}) => {
-  if (nextItem) {
-    return 'remaining';
-  }
-  if (items.length === 0) {
-    return 'restDay';
-  }
-  return items.some(item => item.status === 'done') ? 'allDone' : 'painRest';
-};
-
 /** The day's minutes, the patient's goal and the Start button. */
 const DayCard = ({today, goal, onStart}) => {
   const {t} = useTranslation();
@@ -29,7 +19,7 @@ const DayCard = ({today, goal, onStart}) => {
     <View style={styles.card}>
       <View style={styles.summary}>
         <ProgressRing
-          share={doneSec && doneSec / (doneSec + remainingSec)}
+          share={doneSec / (doneSec + remainingSec)}
           size={isCramped ? 132 : 96}
           thickness={10}
           color={colors.accent}
@@ -47,7 +37,7 @@ const DayCard = ({today, goal, onStart}) => {
         </ProgressRing>
         <View style={styles.text}>
           <AppText variant="heading" color="onHero" align={align}>
-            {t(`today.day.${getDayState(today)}`, {
+            {t('today.day.remaining', {
               count: convertToMinutes(remainingSec),
             })}
           </AppText>
@@ -58,14 +48,12 @@ const DayCard = ({today, goal, onStart}) => {
           )}
         </View>
       </View>
-      {today.nextItem && (
-        <Button
-          variant="hero"
-          icon="play"
-          label={t('today.start')}
-          onPress={onStart}
-        />
-      )}
+      <Button
+        variant="hero"
+        icon="play"
+        label={t('today.start')}
+        onPress={onStart}
+      />
     </View>
   );
 };

@@ -8,6 +8,8 @@ import {listExtraPracticeItems} from '../../../src/schedule/today';
 import {convertToMinutes} from '../../../src/therapy/sessions';
 import ExerciseCard from '../ExerciseCard';
 import DayCard from './DayCard';
+import FinishedDayCard from './FinishedDayCard';
+import ReminderBanner from './ReminderBanner';
 import SyncBanner from './SyncBanner';
 
 const TodayPlan = () => {
@@ -25,11 +27,16 @@ const TodayPlan = () => {
 
   return (
     <>
-      <DayCard
-        today={today}
-        goal={record.profile.goal}
-        onStart={() => openItem(today.nextItem)}
-      />
+      <ReminderBanner />
+      {today.nextItem ? (
+        <DayCard
+          today={today}
+          goal={record.profile.goal}
+          onStart={() => openItem(today.nextItem)}
+        />
+      ) : (
+        <FinishedDayCard today={today} />
+      )}
       <SyncBanner />
       {today.items.length > 0 && (
         <AppText variant="heading" role="heading">

@@ -1,6 +1,9 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import Greeting from './Greeting';
+import InterruptedSessionCard from './InterruptedSessionCard';
 import SyncBanner from './SyncBanner';
 import TodayPlan from './TodayPlan';
 import Button from '../../../components/Button';
@@ -13,9 +16,16 @@ const TodayScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {data: record, refetch, isFetching} = useTherapyRecordQuery();
 
+  useFocusEffect(
+    useCallback(() => {
+      refetch({cancelRefetch: false});
+    }, [refetch]),
+  );
+
   return (
     <Screen onRefresh={refetch}>
       <Greeting />
+      <InterruptedSessionCard />
       {record.plans.length > 0 ? (
         <TodayPlan />
       ) : (

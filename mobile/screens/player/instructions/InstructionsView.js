@@ -1,10 +1,9 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ExerciseTile from '../../../components/ExerciseTile';
-import {Column} from '../../../components/layout';
 import {stripEmphasis} from '../../../components/RichText';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -12,6 +11,9 @@ import {EXERCISES} from '../../../exercises/registry';
 import {useCatalogue} from '../../../src/hooks/catalogue';
 import {convertToMinutes} from '../../../src/therapy/sessions';
 import ListenButton from '../ListenButton';
+import BodySideCard, {describeBodySide} from './BodySideCard';
+import InstructionVideo from './InstructionVideo';
+import RestWarning from './RestWarning';
 import StepList from './StepList';
 
 /**
@@ -29,19 +31,37 @@ const InstructionsView = ({
   const {profile, planItem, level, durationSec} = assignment;
   const {exerciseId, patientInstructions, requiresAssistance} = planItem;
   const exercise = useCatalogue()[exerciseId];
+  const [isWarningDismissed, setIsWarningDismissed] = useState(false);
+
+  if (needsRest && !isWarningDismissed) {
+    return (
+      <RestWarning
+        assignment={assignment}
+        onContinue={() => setIsWarningDismissed(true)}
+        onBack={onBack}
+      />
+    );
+  }
+
+  const bodySide = describeBodySide(exercise, profile.affectedSide);
   const steps = t(`${EXERCISES[exerciseId].localeKey}.steps`, {
     returnObjects: true,
   });
+  const spokenText = [
+    requiresAssistance && t('player.instructions.assistance'),
+    bodySide && t(bodySide.textKey),
+    ...steps.map(stripEmphasis),
+    patientInstructions,
+  ]
+    .filter(Boolean)
+    .join(' ');
 
   const header = (
     <ScreenHeader
       title={t(`catalogue.titles.${exerciseId}`)}
       subtitle={`${t('common.minutes', {count: convertToMinutes(durationSec)})} · ${t('common.level', {level})}`}
       onBack={onBack}>
-      <ListenButton
-        text={[...steps.map(stripEmphasis), patientInstructions].join(' ')}
-        isAutomatic={profile.aphasiaSupport}
-      />
+      <ListenButton text={spokenText} isAutomatic={profile.aphasiaSupport} />
     </ScreenHeader>
   );
   const footer = (
@@ -61,16 +81,18 @@ const InstructionsView = ({
 
   return (
     <Screen header={header} footer={footer}>
-      {needsRest && (
+      {requiresAssistance && (
         <Banner
-          tone="error"
-          icon="bandage"
-          message={t('player.instructions.rest')}
+          tone="warning"
+          icon="people"
+          message={t('player.instructions.assistance')}
         />
       )}
-      <Column isCentered>
-        <ExerciseTile exercise={exercise} size={200} />
-      </Column>
+      <InstructionVideo
+        exercise={exercise}
+        affectedSide={profile.affectedSide}
+      />
+      {bodySide && <BodySideCard bodySide={bodySide} />}
       <StepList exerciseId={exerciseId} />
       {patientInstructions !== '' && (
         <Banner
@@ -79,13 +101,6 @@ const InstructionsView = ({
           title={t('player.instructions.fromTherapist')}>
           <AppText>{patientInstructions}</AppText>
         </Banner>
-      )}
-      {requiresAssistance && (
-        <Banner
-          tone="warning"
-          icon="people"
-          message={t('player.instructions.assistance')}
-        />
       )}
     </Screen>
   );

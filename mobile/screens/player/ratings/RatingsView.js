@@ -9,6 +9,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import {useSaveSession} from '../../../src/hooks/sessionRecording';
 import {useBackAction} from '../../../src/hooks/useBackAction';
+import {useSpeech} from '../../../src/hooks/useSpeech';
 import {isLongEnough} from '../../../src/therapy/sessions';
 import ListenButton from '../ListenButton';
 import FaceScale from './FaceScale';
@@ -25,6 +26,7 @@ const listQuestions = (draft, isPainful) => {
 const RatingsView = ({draft, profile, isPainful = false, onSaved}) => {
   const {t} = useTranslation();
   const saveSession = useSaveSession();
+  const speak = useSpeech();
   const [answers, setAnswers] = useState({});
   const [questionIndex, setQuestionIndex] = useState(0);
   const questions = listQuestions(draft, isPainful);
@@ -37,6 +39,17 @@ const RatingsView = ({draft, profile, isPainful = false, onSaved}) => {
   const showPreviousQuestion = () =>
     setQuestionIndex(Math.max(0, questionIndex - 1));
   useBackAction(showPreviousQuestion);
+
+  const selectAnswer = value => {
+    setAnswers({...answers, [question]: value});
+    if (profile.aphasiaSupport) {
+      // Odd pain values have no word.
+      const word = t(`player.ratings.${question}.answer${value}`, {
+        defaultValue: '',
+      });
+      speak(`${value}, ${word}`);
+    }
+  };
 
   const submitAnswer = () => {
     if (questionIndex < questions.length - 1) {
@@ -65,7 +78,10 @@ const RatingsView = ({draft, profile, isPainful = false, onSaved}) => {
       <ScreenHeader
         title={title}
         onBack={questionIndex > 0 ? showPreviousQuestion : undefined}>
-        <ListenButton text={title} isAutomatic={profile.aphasiaSupport} />
+        <ListenButton
+          text={`${title} ${t(`player.ratings.${question}.spokenHint`)}`}
+          isAutomatic={profile.aphasiaSupport}
+        />
       </ScreenHeader>
     </>
   );
@@ -88,7 +104,7 @@ const RatingsView = ({draft, profile, isPainful = false, onSaved}) => {
       <Scale
         question={question}
         value={answers[question]}
-        onChange={value => setAnswers({...answers, [question]: value})}
+        onChange={selectAnswer}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import Button from '../../../components/Button';
 import {Column, Spacer} from '../../../components/layout';
 import ProgressRing from '../../../components/ProgressRing';
 import Screen from '../../../components/Screen';
+import {useAutomaticSpeech} from '../../../src/hooks/useSpeech';
 import {useTheme} from '../../../src/theme';
 import {convertToMinutes, isLongEnough} from '../../../src/therapy/sessions';
 
@@ -13,6 +14,10 @@ const PauseView = ({assignment, player}) => {
   const {isShort} = useTheme();
   const progress = player.getProgress();
   const doneMinutes = convertToMinutes(progress.durationSec);
+  useAutomaticSpeech(
+    t('player.pause.spoken'),
+    assignment.profile.aphasiaSupport,
+  );
 
   const footer = (
     <>

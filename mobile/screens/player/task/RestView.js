@@ -3,10 +3,17 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
+import {useAutomaticSpeech} from '../../../src/hooks/useSpeech';
 
 /** The rest between two rounds. The clock does not run meanwhile. */
-const RestView = ({player}) => {
+const RestView = ({assignment, player}) => {
   const {t} = useTranslation();
+  const title = t('player.round.title', {
+    number: player.exerciseProps.roundIndex,
+  });
+  const message = t('player.round.message');
+  useAutomaticSpeech(`${title}. ${message}`, assignment.profile.aphasiaSupport);
+
   const footer = (
     <>
       <Button
@@ -26,14 +33,7 @@ const RestView = ({player}) => {
 
   return (
     <Screen footer={footer}>
-      <EmptyState
-        picture="herb"
-        tone="motor"
-        title={t('player.round.title', {
-          number: player.exerciseProps.roundIndex,
-        })}
-        message={t('player.round.message')}
-      />
+      <EmptyState picture="herb" tone="motor" title={title} message={message} />
     </Screen>
   );
 };

@@ -56,7 +56,7 @@ const TaskView = ({assignment, onCheckpoint, onFinish}) => {
           {phase === 'paused' ? (
             <PauseView assignment={assignment} player={player} />
           ) : (
-            <RestView player={player} />
+            <RestView assignment={assignment} player={player} />
           )}
         </View>
       )}
