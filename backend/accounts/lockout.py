@@ -1,4 +1,4 @@
-"""Limits on guessing passwords, PINs and codes."""
+"""Limits on guessing passwords, PINs and codes, and on requesting codes."""
 
 import math
 from collections.abc import Iterator
@@ -24,6 +24,7 @@ class AttemptLimit:
 
     key: str
     is_shared: bool = False
+    duration: timedelta = LOCKOUT_DURATION
 
     @property
     def max_failure_count(self) -> int:
@@ -56,6 +57,13 @@ def limit_attempts(*limits: AttemptLimit) -> Iterator[None]:
     raise failure
 
 
+@transaction.atomic
+def count_attempt(*limits: AttemptLimit) -> None:
+    """Count an attempt against `limits` whatever its outcome. Raise LockedOutError if one is reached."""
+    for limit in limits:
+        _count_failure(limit, _lock_counter(limit))
+
+
 def delete_expired_counters() -> None:
     AttemptCounter.objects.filter(expires_at__lt=timezone.now()).delete()
 
@@ -74,5 +82,5 @@ def _count_failure(limit: AttemptLimit, counter: AttemptCounter) -> None:
     counter.failure_count += 1
     # The first failure starts the counting window, and the last one starts the lockout.
     if counter.failure_count in (1, limit.max_failure_count):
-        counter.expires_at = timezone.now() + LOCKOUT_DURATION
+        counter.expires_at = timezone.now() + limit.duration
     counter.save()

@@ -2,8 +2,9 @@ from django.contrib.auth.hashers import make_password
 from django.db import IntegrityError, transaction
 
 from accounts.models import Clinic, Role, User
-from core.errors import InvalidFieldError
+from core.errors import ConflictError
 from core.text import normalize_email
+from notifications.services import get_all_users_group_name, publish_live_event
 
 # 112 reaches the emergency services in the EU, and from mobile phones in many other countries.
 DEFAULT_EMERGENCY_NUMBER = "112"
@@ -27,8 +28,18 @@ def create_clinic(*, name: str, country: str, phone_number: str = "") -> Clinic:
     )
 
 
+def update_clinic(*, clinic: Clinic, fields: dict[str, str]) -> Clinic:
+    for name, value in fields.items():
+        setattr(clinic, name, value)
+    clinic.save(update_fields=list(fields))
+    publish_live_event(
+        group_names=[get_all_users_group_name(clinic.id)], event_type="clinic.changed", record_id=clinic.id
+    )
+    return clinic
+
+
 def create_therapist(*, clinic: Clinic, email: str, display_name: str, language: str, is_admin: bool) -> User:
-    """Create a therapist without a password. Raise InvalidFieldError if `email` is taken."""
+    """Create a therapist without a password. Raise ConflictError if `email` is taken."""
     try:
         with transaction.atomic():
             return User.objects.create(
@@ -41,7 +52,7 @@ def create_therapist(*, clinic: Clinic, email: str, display_name: str, language:
                 password=make_password(None),
             )
     except IntegrityError as error:
-        raise InvalidFieldError("email", "An account with this email already exists.") from error
+        raise ConflictError("email_taken", "An account with this email already exists.") from error
 
 
 def set_user_language(*, user: User, language: str) -> User:

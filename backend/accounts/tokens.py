@@ -1,10 +1,11 @@
 """Tokens bound to a Device row. A refresh revokes nothing, so a lost response signs nobody out."""
 
+import time
 from dataclasses import dataclass
 from typing import cast
 
 from django.db.models import F
-from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.exceptions import ExpiredTokenError, TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from accounts.models import Device, User
@@ -39,6 +40,11 @@ def authenticate_access_token(access_token: str) -> Device:
     return _authenticate_token(AccessToken, access_token)
 
 
+def get_remaining_lifetime_sec(access_token: str) -> float:
+    """Return the time until an already authenticated `access_token` expires."""
+    return float(AccessToken(cast(Token, access_token), verify=False)["exp"]) - time.time()
+
+
 def revoke_tokens(device: Device) -> None:
     Device.objects.filter(id=device.id).update(token_version=F("token_version") + 1)
     publish_access_change(device.user)
@@ -60,8 +66,10 @@ def _authenticate_token(token_class: type[Token], encoded_token: str) -> Device:
     try:
         # simplejwt annotates this parameter as Token, but takes the encoded string.
         token = token_class(cast(Token, encoded_token))
+    except ExpiredTokenError as error:
+        raise UnauthenticatedError("token_expired", "The token is expired.") from error
     except TokenError as error:
-        raise UnauthenticatedError("invalid_token", "The token is malformed or expired.") from error
+        raise UnauthenticatedError("invalid_token", "The token is malformed.") from error
 
     device = Device.objects.select_related("user__clinic").filter(id=token["device_id"]).first()
     if device is None and not User.objects.filter(auth_uid=token["sub"]).exists():

@@ -14,7 +14,13 @@ def queue_mail(*, recipient: str, subject: str, body: str) -> None:
 
 
 def get_clinic_group_name(clinic_id: UUID) -> str:
+    """Return the group of the clinic's therapists."""
     return f"clinic.{clinic_id}"
+
+
+def get_all_users_group_name(clinic_id: UUID) -> str:
+    """Return the group of the clinic's therapists and patients."""
+    return f"all-users.{clinic_id}"
 
 
 def get_user_group_name(user_id: UUID) -> str:

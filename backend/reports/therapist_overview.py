@@ -7,7 +7,7 @@ from patients.models import PatientStatus
 
 
 def list_therapist_overviews(*, caller: User) -> QuerySet[User]:
-    """Return the clinic's therapists, active ones first, each with a `patient_count` that omits the archived."""
+    """Return the clinic's therapists, active ones first. `patient_count` omits archived patients."""
     is_unarchived = Q(assigned_patients__status__in=[PatientStatus.INVITED, PatientStatus.ACTIVE])
     return (
         list_therapists(caller=caller)

@@ -43,6 +43,10 @@ class LoginSerializer(CamelCaseSerializer):
     password = serializers.CharField(max_length=256, trim_whitespace=False)
 
 
+class PasswordCodeSerializer(CamelCaseSerializer):
+    email = serializers.EmailField(max_length=254)
+
+
 class NewPasswordSerializer(CamelCaseSerializer):
     email = serializers.EmailField(max_length=254)
     code = CodeField(max_length=40)

@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from accounts.code_requests import request_password_code
 from accounts.devices import sign_in_with_pin
 from accounts.models import Device
 from accounts.passwords import set_password_with_code, sign_in_with_password
@@ -17,6 +18,7 @@ from api.serializers.accounts import (
     InviteRedemptionSerializer,
     LoginSerializer,
     NewPasswordSerializer,
+    PasswordCodeSerializer,
     PinSignInSerializer,
     RefreshSerializer,
 )
@@ -36,6 +38,14 @@ class LoginView(PublicView):
         body = parse_body(request, LoginSerializer)
         credentials = sign_in_with_password(**body, client_address=get_client_address(request))
         return Response(CredentialsSerializer(credentials).data)
+
+
+class PasswordCodeView(PublicView):
+    @extend_schema(operation_id="requestPasswordCode", request=PasswordCodeSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, PasswordCodeSerializer)
+        request_password_code(**body, client_address=get_client_address(request))
+        return Response(status=204)
 
 
 class PasswordView(PublicView):

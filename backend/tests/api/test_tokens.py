@@ -23,7 +23,9 @@ def post_refresh(refresh_token):
 def test_access_token_expires_after_15_minutes(credentials, advance_clock):
     advance_clock(timedelta(minutes=16))
 
-    assert get_me(credentials.access_token).status_code == 401
+    response = get_me(credentials.access_token)
+
+    assert (response.status_code, response.json()["code"]) == (401, "token_expired")
 
 
 def test_refresh_works_after_eight_weeks_offline(credentials, advance_clock):

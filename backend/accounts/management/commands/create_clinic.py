@@ -7,9 +7,9 @@ from django.db import transaction
 from django.forms import CharField, EmailField, Field, RegexField
 
 from accounts.models import Language
-from accounts.passwords import SETUP_CODE_LIFETIME, send_password_code
+from accounts.passwords import send_password_code
 from accounts.services import create_clinic, create_therapist
-from core.errors import InvalidFieldError
+from core.errors import ConflictError
 
 
 class Command(BaseCommand):
@@ -38,9 +38,9 @@ class Command(BaseCommand):
                 language=options["language"],
                 is_admin=True,
             )
-        except InvalidFieldError as error:
+        except ConflictError as error:
             raise CommandError(f"--admin-email: an account for {email} already exists.") from error
-        code = send_password_code(therapist=admin, lifetime=SETUP_CODE_LIFETIME)
+        code = send_password_code(admin)
 
         self.stdout.write(f"Created {clinic.name} with emergency number {clinic.emergency_number}.")
         self.stdout.write(f"Set-up code for {admin.email}: {code}")

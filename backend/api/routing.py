@@ -1,0 +1,13 @@
+from channels.routing import URLRouter
+from channels.security.websocket import WebsocketDenier
+from django.urls import path, re_path
+
+from api.consumers import LiveEventConsumer
+
+websocket_router = URLRouter(
+    [
+        path("events", LiveEventConsumer.as_asgi()),
+        # Without a match, URLRouter raises and the handshake gets a 500.
+        re_path("", WebsocketDenier.as_asgi()),
+    ]
+)
