@@ -78,10 +78,8 @@ test('archiving signs the patient out and says why', async ({
   patient,
 }) => {
   await signInPatient(page, patient);
-  await therapist.api.post(`/patients/${patient.id}/archive`);
 
-  await page.reload();
-  await submitPin(page);
+  await therapist.api.post(`/patients/${patient.id}/archive`);
 
   await expect(page.getByText('This account is closed')).toBeVisible();
 });

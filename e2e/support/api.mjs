@@ -1,6 +1,8 @@
 /** Sets up and inspects test data through the public API. */
 import {randomUUID} from 'node:crypto';
 
+import {waitForPasswordCode} from './mail.mjs';
+
 const PASSWORD = 'a long test password';
 
 export const createApi = accessToken => {
@@ -27,6 +29,15 @@ export const createApi = accessToken => {
   };
 };
 
+const setFirstPassword = async (email, code) => {
+  const {accessToken, user} = await createApi().post('/auth/password', {
+    email,
+    code,
+    password: PASSWORD,
+  });
+  return {email, password: PASSWORD, user, api: createApi(accessToken)};
+};
+
 /** Creates a clinic, and returns its admin: {email, password, user, api}. */
 export const createClinicAdmin = async runCommand => {
   const email = `${randomUUID()}@example.org`;
@@ -37,13 +48,21 @@ export const createClinicAdmin = async runCommand => {
     `--admin-email=${email}`,
     '--admin-name=Maya Lindqvist',
   ]);
-  const code = output.trim().split(' ').at(-1);
-  const {accessToken, user} = await createApi().post('/auth/password', {
-    email,
-    code,
-    password: PASSWORD,
+  return setFirstPassword(email, output.trim().split(' ').at(-1));
+};
+
+/** Adds a therapist who has no password yet, and returns their row. */
+export const inviteTherapist = (admin, fields) =>
+  admin.api.post('/therapists', {
+    displayName: 'Jonas Weber',
+    email: `${randomUUID()}@example.org`,
+    ...fields,
   });
-  return {email, password: PASSWORD, user, api: createApi(accessToken)};
+
+/** Adds a therapist with a password, and returns {email, password, user, api}. */
+export const createColleague = async (admin, fields) => {
+  const {email} = await inviteTherapist(admin, fields);
+  return setFirstPassword(email, await waitForPasswordCode(email));
 };
 
 export const createPatient = (therapist, fields) =>

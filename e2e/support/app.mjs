@@ -9,6 +9,9 @@ export const tapButton = (scope, name) => getButton(scope, name).tap();
 export const getHeading = (page, name) =>
   page.getByRole('heading', {name, exact: true});
 
+export const openTab = (page, name) =>
+  page.getByRole('tab', {name, exact: true}).tap();
+
 export const signInTherapist = async (page, {email, password}) => {
   await page.goto('/');
   await tapButton(page, 'I am a therapist');

@@ -56,3 +56,7 @@ export const waitForMail = async (recipient, index = 0) => {
     .toBeGreaterThan(index);
   return listMessages(recipient)[index];
 };
+
+/** Waits for the message at `index`, and returns the password code in it. */
+export const waitForPasswordCode = async (recipient, index = 0) =>
+  (await waitForMail(recipient, index)).text.match(/\b[A-Z2-9]{8}\b/)[0];

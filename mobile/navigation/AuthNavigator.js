@@ -2,6 +2,8 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import {STACK_OPTIONS} from './options';
 import InviteCodeScreen from '../screens/auth/InviteCodeScreen';
+import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
+import PasswordCodeScreen from '../screens/auth/PasswordCodeScreen';
 import PinEntryScreen from '../screens/auth/PinEntryScreen';
 import PinSetupScreen from '../screens/auth/PinSetupScreen';
 import TherapistSignInScreen from '../screens/auth/TherapistSignInScreen';
@@ -30,6 +32,8 @@ const AuthNavigator = () => {
           name="TherapistSignIn"
           component={TherapistSignInScreen}
         />
+        <Stack.Screen name="PasswordCode" component={PasswordCodeScreen} />
+        <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

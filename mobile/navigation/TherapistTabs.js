@@ -2,7 +2,8 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 
 import {renderTabBar, renderTabScene} from './options';
-import SettingsScreen from '../screens/settings/SettingsScreen';
+import TherapistSettingsNavigator from './TherapistSettingsNavigator';
+import LibraryScreen from '../screens/therapist/library/LibraryScreen';
 import PatientsScreen from '../screens/therapist/patients/PatientsScreen';
 import {useTheme} from '../src/theme';
 
@@ -25,8 +26,13 @@ const TherapistTabs = () => {
         options={{title: t('common.tabs.patients'), iconName: 'people'}}
       />
       <Tab.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={{title: t('common.tabs.library'), iconName: 'albums'}}
+      />
+      <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        component={TherapistSettingsNavigator}
         options={{title: t('common.tabs.settings'), iconName: 'settings'}}
       />
     </Tab.Navigator>

@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
+import EmailField, {emailSchema} from './EmailField';
 import WelcomeIllustration from './WelcomeIllustration';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -13,17 +14,14 @@ import ScreenHeader from '../../components/ScreenHeader';
 import {usePasswordSignIn} from '../../src/hooks/auth';
 
 const schema = object({
-  email: string()
-    .trim()
-    .required('auth.therapist.emailRequired')
-    .email('auth.therapist.emailInvalid'),
+  email: emailSchema,
   password: string().required('auth.therapist.passwordRequired'),
 });
 
 const TherapistSignInScreen = ({navigation}) => {
   const {t} = useTranslation();
   const signIn = usePasswordSignIn();
-  const {control, handleSubmit, setFocus} = useForm({
+  const {control, getValues, handleSubmit, setFocus} = useForm({
     resolver: yupResolver(schema),
     defaultValues: {email: '', password: ''},
   });
@@ -40,14 +38,8 @@ const TherapistSignInScreen = ({navigation}) => {
       }>
       <WelcomeIllustration />
       <Card>
-        <FormField
+        <EmailField
           control={control}
-          name="email"
-          label={t('auth.therapist.email')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('password')}
         />
@@ -67,6 +59,13 @@ const TherapistSignInScreen = ({navigation}) => {
           onPress={submitForm}
         />
       </Card>
+      <Button
+        variant="text"
+        label={t('auth.password.title')}
+        onPress={() =>
+          navigation.navigate('PasswordCode', {email: getValues('email')})
+        }
+      />
     </Screen>
   );
 };

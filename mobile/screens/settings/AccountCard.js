@@ -11,7 +11,7 @@ const AccountCard = () => {
         leading={<Avatar name={user.displayName} />}
         title={user.displayName}
         titleVariant="heading"
-        subtitle={user.clinic.name}
+        subtitle={user.role === 'therapist' ? user.email : user.clinic.name}
       />
     </Card>
   );

@@ -4,7 +4,10 @@ import Card from '../../components/Card';
 import ErrorBanner from '../../components/ErrorBanner';
 import ChoiceField from '../../components/fields/ChoiceField';
 import {usePreferences} from '../../src/context/DeviceContext';
-import {useUpdatePreferences} from '../../src/hooks/preferences';
+import {
+  useSetLanguage,
+  useUpdatePreferences,
+} from '../../src/hooks/preferences';
 import {LANGUAGE_OPTIONS} from '../../src/locales';
 
 const TEXT_SCALES = {normal: 1, large: 1.25, largest: 1.5};
@@ -14,6 +17,7 @@ const AppearanceCard = () => {
   const {t, i18n} = useTranslation();
   const {textScale, colorScheme} = usePreferences();
   const {mutate: updatePreferences, error} = useUpdatePreferences();
+  const setLanguage = useSetLanguage();
 
   return (
     <Card>
@@ -21,7 +25,7 @@ const AppearanceCard = () => {
         label={t('settings.language')}
         options={LANGUAGE_OPTIONS}
         value={i18n.language}
-        onChange={value => updatePreferences({language: value})}
+        onChange={value => setLanguage.mutate(value)}
       />
       <ChoiceField
         label={t('settings.textSize.label')}
@@ -41,7 +45,7 @@ const AppearanceCard = () => {
         value={colorScheme}
         onChange={value => updatePreferences({colorScheme: value})}
       />
-      <ErrorBanner error={error} />
+      <ErrorBanner error={error ?? setLanguage.error} />
     </Card>
   );
 };

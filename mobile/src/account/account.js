@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import {removePin, storePin, verifyPin} from './pin';
+import {createUserSync, mergeUser} from './userSync';
 import * as authApi from '../api/auth';
 import {createClient} from '../api/client';
 import {openConnection} from '../api/connection';
@@ -64,14 +65,34 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     await applyRefusal(user.id, signOutCode);
   };
 
+  const storeCredentials = () => {
+    const {user, connection} = getState();
+    return secretStore.writeValue('credentials', {
+      ...connection.getCredentials(),
+      user,
+    });
+  };
+
+  const storeRegistration = registration => {
+    updateState({registration});
+    return secretStore.writeValue('registration', registration);
+  };
+
+  const storeUser = user => {
+    const {registration} = getState();
+    updateState({user});
+    return Promise.all([
+      storeCredentials(),
+      registration?.user.id === user.id &&
+        storeRegistration({...registration, user}),
+    ]);
+  };
+
   const connect = (credentials, isLocked) => {
     const connection = openConnection({
       client: publicApi,
       credentials,
-      onRefresh: async refreshedCredentials => {
-        updateState({user: refreshedCredentials.user});
-        await secretStore.writeValue('credentials', refreshedCredentials);
-      },
+      onRefresh: storeCredentials,
       onRefusal: disconnect,
     });
     updateState({
@@ -82,7 +103,9 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     });
   };
 
-  const signIn = async credentials => {
+  const signIn = async ({user: serverUser, ...tokens}) => {
+    const user = mergeUser(getState().registration?.user, serverUser);
+    const credentials = {...tokens, user};
     await disconnect();
     await secretStore.writeValue('credentials', credentials);
     connect(credentials, false);
@@ -162,5 +185,6 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     checkInvite,
     redeemInvite,
     submitPin,
+    ...createUserSync({getState, storeUser}),
   };
 };

@@ -4,6 +4,13 @@
 export const signInWithPassword = (api, {email, password}) =>
   api.post('/auth/login', {email, password});
 
+export const requestPasswordCode = (api, {email}) =>
+  api.post('/auth/password/code', {email});
+
+/** @returns {Promise<Schemas['Credentials']>} */
+export const setPassword = (api, {email, code, password}) =>
+  api.post('/auth/password', {email, code, password});
+
 /** @returns {Promise<Schemas['Credentials']>} */
 export const signInWithPin = (api, {userId, deviceSecret, pin}) =>
   api.post('/auth/pin', {userId, deviceSecret, pin});

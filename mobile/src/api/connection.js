@@ -29,6 +29,12 @@ export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
     throw error;
   };
 
+  // The new token expires if the app is suspended between refresh and retry.
+  const reportRetryFailure = error =>
+    error.code === 'token_expired'
+      ? Promise.reject(error)
+      : reportRefusal(error);
+
   const requestNewTokens = async () => {
     tokens = await refreshCredentials(client, tokens.refreshToken).then(
       requireOpen,
@@ -64,7 +70,7 @@ export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
       if (tokens === sentTokens) {
         await refreshTokens();
       }
-      return sendOnce(config).catch(reportRefusal);
+      return sendOnce(config).catch(reportRetryFailure);
     }
   };
 
@@ -75,6 +81,7 @@ export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
       patch: (url, data) => sendRequest({method: 'patch', url, data}),
       delete: url => sendRequest({method: 'delete', url}),
     },
+    getCredentials: () => tokens,
     getAccessToken: () => tokens.accessToken,
     refreshTokens,
     close: () => {

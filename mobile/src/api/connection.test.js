@@ -60,6 +60,17 @@ it('reports a second 401', async () => {
   expect(onRefusal).toHaveBeenCalledWith('invalid_token');
 });
 
+it('keeps the sign-in when the new token expires before the retry', async () => {
+  const {api, onRefusal} = openWithExpiredToken({
+    'POST /auth/refresh': grantRefresh,
+    'GET /me': () => buildRefusal(401, 'token_expired'),
+  });
+
+  await expect(api.get('/me')).rejects.toMatchObject({isPermanent: false});
+
+  expect(onRefusal).not.toHaveBeenCalled();
+});
+
 it.each([
   ['no response', undefined],
   ['a 500', () => buildRefusal(500, 'server_error')],

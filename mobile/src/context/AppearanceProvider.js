@@ -7,7 +7,7 @@ import {useAccount, usePreferences} from './DeviceContext';
 import {useServices} from './ServicesContext';
 import {ToastProvider} from './ToastContext';
 
-/** Applies the preferred language, colour scheme and text size. */
+/** Applies the account's language, and the preferred colour scheme and text size. */
 export const AppearanceProvider = ({children}) => {
   const {locale} = useServices();
   const {user, registration} = useAccount();
@@ -19,7 +19,6 @@ export const AppearanceProvider = ({children}) => {
       ? systemScheme
       : preferences.colorScheme;
   const language =
-    preferences.language ??
     (user ?? registration?.user)?.language ??
     findSupportedLanguage(locale.getLanguages());
 

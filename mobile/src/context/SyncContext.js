@@ -14,6 +14,7 @@ import {AppState} from 'react-native';
 
 import {useAccount} from './DeviceContext';
 import {useServices} from './ServicesContext';
+import {useLiveUpdates} from './useLiveUpdates';
 import {createAccountSync} from '../sync/accountSync';
 import {createQueryClient} from '../sync/queryCache';
 
@@ -22,6 +23,7 @@ const SyncContext = createContext(null);
 const AccountSyncProvider = ({userId, api, children}) => {
   const {storage, connectivity} = useServices();
   const [sync] = useState(() => createAccountSync({storage, userId, api}));
+  useLiveUpdates(sync.queryClient);
 
   useEffect(() => {
     const {scheduler, queryClient} = sync;

@@ -1,6 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 
-import {signInWithPassword} from '../api/auth';
+import {
+  requestPasswordCode,
+  setPassword,
+  signInWithPassword,
+} from '../api/auth';
 import {useAccount} from '../context/DeviceContext';
 
 export const usePasswordSignIn = () => {
@@ -8,6 +12,20 @@ export const usePasswordSignIn = () => {
   return useMutation({
     mutationFn: async fields =>
       signIn(await signInWithPassword(publicApi, fields)),
+  });
+};
+
+export const useRequestPasswordCode = () => {
+  const {publicApi} = useAccount();
+  return useMutation({
+    mutationFn: fields => requestPasswordCode(publicApi, fields),
+  });
+};
+
+export const useSetPassword = () => {
+  const {publicApi, signIn} = useAccount();
+  return useMutation({
+    mutationFn: async fields => signIn(await setPassword(publicApi, fields)),
   });
 };
 

@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import * as therapistsApi from '../api/therapists';
 import {useApi} from '../context/DeviceContext';
@@ -11,3 +11,38 @@ export const useTherapists = () => {
     queryFn: () => therapistsApi.listTherapists(api),
   });
 };
+
+/** A refusal refreshes the list too: it means that the cache is stale. */
+const useTherapistMutation = sendRequest => {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const refreshTherapists = () =>
+    queryClient.invalidateQueries({queryKey: ['therapists']});
+
+  return useMutation({
+    mutationFn: variables => sendRequest(api, variables),
+    onSuccess: refreshTherapists,
+    onError: error => error.isPermanent && refreshTherapists(),
+  });
+};
+
+export const useInviteTherapist = () =>
+  useTherapistMutation(therapistsApi.inviteTherapist);
+
+export const useResendSetupCode = therapistId =>
+  useTherapistMutation(api => therapistsApi.resendSetupCode(api, therapistId));
+
+export const useUpdateTherapist = therapistId =>
+  useTherapistMutation((api, changes) =>
+    therapistsApi.updateTherapist(api, therapistId, changes),
+  );
+
+export const useDeactivateTherapist = therapistId =>
+  useTherapistMutation((api, options) =>
+    therapistsApi.deactivateTherapist(api, therapistId, options),
+  );
+
+export const useReactivateTherapist = therapistId =>
+  useTherapistMutation(api =>
+    therapistsApi.reactivateTherapist(api, therapistId),
+  );

@@ -1,0 +1,69 @@
+import {createEventBatcher} from './eventBatcher';
+import {invalidatePatient, queryKeys} from './queryKeys';
+import {subscribeToLiveEvents} from '../api/liveEvents';
+
+const ALL_PATIENTS_KEYS = [
+  ['patient'],
+  queryKeys.patientLists,
+  queryKeys.therapyRecord,
+];
+const HEADSET_KEYS = [['headsets'], ['headsetJobs']];
+
+const STALE_KEYS_BY_EVENT_TYPE = {
+  // Any event may have been missed while the socket was closed.
+  'connection.ready': [...ALL_PATIENTS_KEYS, ...HEADSET_KEYS, ['therapists']],
+  // A therapist's row counts their patients.
+  'patient.changed': [['therapists']],
+  'therapist.changed': [['therapists']],
+  'headset.changed': HEADSET_KEYS,
+  'headsetJob.changed': HEADSET_KEYS,
+};
+
+/** Refetches what `events` made stale, however many events there are. */
+export const invalidateForEvents = (queryClient, events) => {
+  const staleKeys = events.flatMap(
+    event => STALE_KEYS_BY_EVENT_TYPE[event.type] ?? [],
+  );
+  const patientIds = new Set(
+    events
+      .filter(event => event.type === 'patient.changed')
+      .map(event => event.id),
+  );
+  if (patientIds.size === 1) {
+    invalidatePatient(queryClient, ...patientIds);
+  } else if (patientIds.size > 1) {
+    // One call for each patient would refetch the lists as many times.
+    staleKeys.push(...ALL_PATIENTS_KEYS);
+  }
+  new Set(staleKeys).forEach(queryKey =>
+    queryClient.invalidateQueries({queryKey}),
+  );
+};
+
+/** Keeps the cache up to date, and returns the function that stops doing so. */
+export const startLiveUpdates = ({
+  baseUrl,
+  connection,
+  queryClient,
+  userId,
+  onUserChange,
+}) => {
+  const batcher = createEventBatcher(events => {
+    invalidateForEvents(queryClient, events);
+    if (
+      events.some(({type, id}) => id === userId || type === 'clinic.changed')
+    ) {
+      onUserChange();
+    }
+  });
+  const unsubscribe = subscribeToLiveEvents({
+    baseUrl,
+    connection,
+    onEvent: batcher.addEvent,
+  });
+
+  return () => {
+    unsubscribe();
+    batcher.stop();
+  };
+};
