@@ -3,9 +3,12 @@ from itertools import islice
 from uuid import UUID
 
 from celery import shared_task
+from django.utils import timezone
 
 from accounts.lockout import delete_expired_counters
+from patients.models import Patient
 from recommendations.selectors import list_patients_due_for_nightly_run
+from workflows.delete_patient import delete_patient_if_overdue
 from workflows.run_engine import run_engine
 
 logger = logging.getLogger(__name__)
@@ -35,3 +38,13 @@ def run_engine_batch(patient_ids: list[UUID]) -> None:
 @shared_task
 def delete_expired_attempt_counters() -> None:
     delete_expired_counters()
+
+
+@shared_task
+def delete_overdue_patients() -> None:
+    for patient in Patient.objects.filter(deletion_due_at__lte=timezone.now()):
+        try:
+            delete_patient_if_overdue(patient=patient)
+        except Exception:
+            # The patient stays overdue for the next run, and the others are still deleted.
+            logger.exception("Deletion failed for patient_id=%s", patient.pk)

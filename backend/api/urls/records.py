@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from api.views import records
+
+urlpatterns = [
+    path("patients/ids", records.PatientIdsView.as_view()),
+    path("patients/<uuid:patient_id>/report.pdf", records.ProgressReportView.as_view()),
+    path("patients/<uuid:patient_id>/sessions.csv", records.SessionExportView.as_view()),
+]

@@ -22,6 +22,7 @@ from patients.selectors import get_patient
 from patients.services import create_patient, update_patient
 from reports.patient_overview import count_patients, get_patient_overview, list_patient_overviews
 from workflows.archive_patient import archive_patient, restore_patient
+from workflows.delete_patient import delete_patient
 
 
 class PatientListView(APIView):
@@ -74,6 +75,11 @@ class PatientDetailView(APIView):
             patient=patient, changed_by=caller, fields=parse_body(request, PatientUpdateSerializer)
         )
         return _build_patient_response(request, patient_id)
+
+    @extend_schema(operation_id="deletePatient", responses={204: None})
+    def delete(self, request: Request, patient_id: UUID) -> Response:
+        delete_patient(patient=get_patient(caller=get_caller(request), patient_id=patient_id))
+        return Response(status=204)
 
 
 class PatientInviteView(APIView):
