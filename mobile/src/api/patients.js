@@ -30,3 +30,9 @@ export const archivePatient = (api, patientId) =>
 /** @returns {Promise<Schemas['Patient']>} */
 export const restorePatient = (api, patientId) =>
   api.post(`/patients/${patientId}/restore`);
+
+export const deletePatient = (api, patientId) =>
+  api.delete(`/patients/${patientId}`);
+
+/** @returns {Promise<string[]>} */
+export const listPatientIds = async api => (await api.get('/patients/ids')).ids;

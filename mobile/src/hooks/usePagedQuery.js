@@ -1,13 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 
+import {flattenPages} from '../api/paging';
 import {useApi} from '../context/DeviceContext';
-
-// A row that is added between two requests shifts the pages, so ids can repeat.
-const flattenPages = ({pages}) => [
-  ...new Map(
-    pages.flatMap(page => page.results).map(row => [row.id, row]),
-  ).values(),
-];
 
 /** Queries a paged list. `data` is the rows of every page loaded so far. */
 export const usePagedQuery = ({listRows, params, ...options}) => {

@@ -7,7 +7,8 @@ import {
   mergePlanItems,
 } from '../therapy/planItems';
 
-const createDraft = plan => ({
+const createDraft = (patientId, plan) => ({
+  patientId,
   baseVersion: plan?.version ?? 0,
   baseItems: plan?.items ?? [],
   items: plan?.items ?? [],
@@ -18,8 +19,13 @@ const createDraft = plan => ({
  * The draft remembers the version that it started from, so that it can be
  * merged with one that a colleague publishes meanwhile.
  */
-export const usePlanDraft = ({activePlan, draftName, storedDraft}) => {
-  const freshDraft = createDraft(activePlan);
+export const usePlanDraft = ({
+  patientId,
+  activePlan,
+  draftName,
+  storedDraft,
+}) => {
+  const freshDraft = createDraft(patientId, activePlan);
   const form = useForm({defaultValues: storedDraft ?? freshDraft});
   const autosave = useDraftAutosave(draftName, form);
 

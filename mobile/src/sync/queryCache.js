@@ -2,6 +2,11 @@ import {experimental_createQueryPersister as createQueryPersister} from '@tansta
 import {QueryClient} from '@tanstack/react-query';
 
 const STALE_TIME_MS = 5000;
+const STORAGE_PREFIX = 'query';
+
+/** Returns the name under which the persister stores a query. */
+export const getStoredQueryName = ({queryHash}) =>
+  `${STORAGE_PREFIX}-${queryHash}`;
 
 // The system's view of the network can be wrong, so it never blocks a request.
 export const createQueryClient = persister =>
@@ -29,7 +34,7 @@ export const createQueryCache = store => {
     // The store already converts to and from JSON.
     serialize: query => query,
     deserialize: query => query,
-    prefix: 'query',
+    prefix: STORAGE_PREFIX,
     maxAge: Infinity,
     refetchOnRestore: 'always',
   });

@@ -11,6 +11,10 @@ export const getPatientKey = (patientId, ...resource) => [
   ...resource,
 ];
 
+/** Returns the id in a key from getPatientKey, or undefined for any other key. */
+export const getKeyPatientId = ([scope, patientId]) =>
+  scope === 'patient' ? patientId : undefined;
+
 /** Refetches what is on screen about the patient, and marks the rest stale. */
 export const invalidatePatient = (queryClient, patientId) =>
   Promise.all(

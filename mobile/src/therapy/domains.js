@@ -23,5 +23,23 @@ export const findLatestScore = (assessments, domain) => {
   );
 };
 
+/**
+ * Returns {domain, entries} for each domain with a score or a note, in the order
+ * of `assessments`. An entry with only a note has the score null.
+ */
+export const groupAssessmentsByDomain = assessments =>
+  listDomains()
+    .map(domain => ({
+      domain,
+      entries: assessments
+        .filter(({scores, notes}) => domain in scores || notes[domain])
+        .map(({scores, notes, ...assessment}) => ({
+          ...assessment,
+          score: scores[domain] ?? null,
+          note: notes[domain],
+        })),
+    }))
+    .filter(({entries}) => entries.length > 0);
+
 /** Returns the index of a score's description: 0, 1-2, 3-4, 5-6, 7-8, 9 or 10. */
 export const getScaleIndex = score => (score === 10 ? 6 : Math.ceil(score / 2));

@@ -1,9 +1,14 @@
 /**
  * How each metric of the catalogue is shown. `better` is the direction of
  * improvement: higher, lower, or toward zero. A stored value is multiplied by
- * `scale` to give `unit`.
+ * `scale` to give `unit`. `range` is set for a metric with fixed limits.
  */
-const PERCENT = {unit: 'percent', better: 'higher', decimalCount: 0};
+const PERCENT = {
+  unit: 'percent',
+  better: 'higher',
+  decimalCount: 0,
+  range: [0, 100],
+};
 const SECONDS = {
   unit: 'seconds',
   better: 'lower',
@@ -14,7 +19,7 @@ const SUCCESS_COUNT = {unit: 'count', better: 'higher', decimalCount: 0};
 const ERROR_COUNT = {unit: 'count', better: 'lower', decimalCount: 0};
 
 export const METRICS = {
-  score: {unit: 'points', better: 'higher', decimalCount: 0},
+  score: {...PERCENT, unit: 'points'},
   repetitionCount: SUCCESS_COUNT,
   accuracyPercent: PERCENT,
   movementTimeMs: SECONDS,
@@ -43,6 +48,12 @@ export const METRICS = {
   meanCueCount: {...ERROR_COUNT, decimalCount: 1},
   responseTimeMs: SECONDS,
 };
+
+// The app counts these itself, also in an exercise that the patient scores.
+const ALWAYS_MEASURED_NAMES = ['listenedPromptCount', 'meanCueCount'];
+
+export const isSelfReportedMetric = (exercise, name) =>
+  exercise.isSelfScored && !ALWAYS_MEASURED_NAMES.includes(name);
 
 /** Returns a stored value in its display unit, rounded as it is shown. */
 export const scaleMetric = (name, storedValue) => {

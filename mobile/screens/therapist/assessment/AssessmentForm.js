@@ -27,7 +27,9 @@ const AssessmentForm = ({patient, draftName, draft, onSaved, onBack}) => {
   const {t} = useTranslation();
   const {data: earlierAssessments = []} = useAssessments(patient.id);
   const submitAssessment = useSubmitAssessment(patient.id);
-  const form = useForm({defaultValues: draft ?? {scores: {}, notes: {}}});
+  const form = useForm({
+    defaultValues: draft ?? {patientId: patient.id, scores: {}, notes: {}},
+  });
   const {hasSaveFailed, removeDraft} = useDraftAutosave(draftName, form);
   const domains = listDomains(patient.disciplines);
   const [openDomain, setOpenDomain] = useState(domains[0]);

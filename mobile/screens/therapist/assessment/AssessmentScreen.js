@@ -4,11 +4,12 @@ import AssessmentForm from './AssessmentForm';
 import QueryScreen from '../../../components/QueryScreen';
 import {useStoredDraft} from '../../../src/hooks/drafts';
 import {usePatient} from '../../../src/hooks/patients';
+import {getDraftNames} from '../../../src/sync/draftNames';
 
 const AssessmentScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {patientId} = route.params;
-  const draftName = `assessment/${patientId}`;
+  const draftName = getDraftNames(patientId).assessment;
 
   return (
     <QueryScreen

@@ -11,6 +11,7 @@ import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import {usePatients} from '../../../src/hooks/patients';
+import UploadBanner from '../supervised/UploadBanner';
 
 const EMPTY_PICTURES = {
   all: 'busts-in-silhouette',
@@ -59,6 +60,7 @@ const PatientList = ({selectedId}) => {
 
   return (
     <Screen header={header} isScrollable={false}>
+      <UploadBanner />
       <PagedList
         key={filter}
         query={patientsQuery}

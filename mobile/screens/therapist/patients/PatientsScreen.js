@@ -1,24 +1,32 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useListLayout} from './paneLayout';
 import PatientList from './PatientList';
 import EmptyState from '../../../components/EmptyState';
-import {useTheme, useThemedStyles} from '../../../src/theme';
+import {useDeletedPatientCleanup} from '../../../src/hooks/patientDeletion';
+import {useThemedStyles} from '../../../src/theme';
 import PatientDetail from '../patientDetail/PatientDetail';
 
-/** The patient list. From 768 dp, the patient in `route.params` is beside it. */
+/** The patient list. On a tablet, the patient in `route.params` is beside it. */
 const PatientsScreen = ({route}) => {
   const {t} = useTranslation();
-  const {isWide} = useTheme();
+  const {isSplit, maxListWidth} = useListLayout();
   const styles = useThemedStyles(createStyles);
   const patientId = route.params?.patientId;
+  useDeletedPatientCleanup();
 
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.sidePane : styles.mainPane}>
-        <PatientList selectedId={isWide ? patientId : undefined} />
+      <View
+        style={
+          isSplit
+            ? [styles.sidePane, {maxWidth: maxListWidth}]
+            : styles.mainPane
+        }>
+        <PatientList selectedId={isSplit ? patientId : undefined} />
       </View>
-      {isWide && (
+      {isSplit && (
         <View style={styles.mainPane}>
           {patientId ? (
             <PatientDetail key={patientId} patientId={patientId} />
@@ -39,8 +47,7 @@ const createStyles = ({colors}) =>
   StyleSheet.create({
     panes: {flex: 1, flexDirection: 'row', backgroundColor: colors.background},
     sidePane: {
-      width: '42%',
-      maxWidth: 380,
+      width: '45%',
       borderRightWidth: 1,
       borderColor: colors.divider,
     },

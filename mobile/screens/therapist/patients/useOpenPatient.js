@@ -1,22 +1,22 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 
-import {useTheme} from '../../../src/theme';
+import {useListLayout} from './paneLayout';
 
 /** Returns `openPatient(patientId)`: beside the list on a tablet, above it on a phone. */
 export const useOpenPatient = () => {
   const navigation = useNavigation();
-  const {isWide} = useTheme();
+  const {isSplit} = useListLayout();
 
   return useCallback(
     patientId => {
       navigation.dispatch(
         StackActions.popTo('Tabs', {screen: 'Patients', params: {patientId}}),
       );
-      if (!isWide) {
+      if (!isSplit) {
         navigation.navigate('PatientDetail', {patientId});
       }
     },
-    [navigation, isWide],
+    [navigation, isSplit],
   );
 };

@@ -22,7 +22,12 @@ import PublishButton from './PublishButton';
 const PlanEditor = ({patient, activePlan, draftName, storedDraft, onClose}) => {
   const {t} = useTranslation();
   const showToast = useToast();
-  const draft = usePlanDraft({activePlan, draftName, storedDraft});
+  const draft = usePlanDraft({
+    patientId: patient.id,
+    activePlan,
+    draftName,
+    storedDraft,
+  });
   const publication = usePublishPlan(patient.id);
   const [openExerciseId, setOpenExerciseId] = useState(
     draft.items[0]?.exerciseId,

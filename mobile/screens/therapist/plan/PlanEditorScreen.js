@@ -5,11 +5,12 @@ import QueryScreen from '../../../components/QueryScreen';
 import {useStoredDraft} from '../../../src/hooks/drafts';
 import {usePatient} from '../../../src/hooks/patients';
 import {useActivePlan} from '../../../src/hooks/plans';
+import {getDraftNames} from '../../../src/sync/draftNames';
 
 const PlanEditorScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {patientId} = route.params;
-  const draftName = `plan/${patientId}`;
+  const draftName = getDraftNames(patientId).plan;
   const queries = [
     usePatient(patientId),
     useActivePlan(patientId),

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import Banner from '../../../components/Banner';
-import NoteDialog from '../../../components/NoteDialog';
+import Banner from '../../../../components/Banner';
+import NoteDialog from '../../../../components/NoteDialog';
 import {
   useAcknowledgePainAlert,
   useOpenPainAlerts,
-} from '../../../src/hooks/painAlerts';
-import {useFormat} from '../../../src/locales/useFormat';
+} from '../../../../src/hooks/painAlerts';
+import {useFormat} from '../../../../src/locales/useFormat';
 
 const PainAlert = ({alert}) => {
   const {t} = useTranslation();
@@ -24,7 +24,7 @@ const PainAlert = ({alert}) => {
         icon="alert-circle"
         title={title}
         message={`${exercise} · ${formatShortDate(alert.localDate)}`}
-        actionLabel={t('patientDetail.pain.review')}
+        actionLabel={t('patientDetail.review')}
         onPress={() => setIsReviewing(true)}
       />
       {isReviewing && (

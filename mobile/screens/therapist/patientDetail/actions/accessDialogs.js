@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import ConfirmDialog from '../../../components/ConfirmDialog';
-import SwitchField from '../../../components/fields/SwitchField';
+import ConfirmDialog from '../../../../components/ConfirmDialog';
+import SwitchField from '../../../../components/fields/SwitchField';
 import {
   useArchivePatient,
   useRegenerateInvite,
   useRestorePatient,
-} from '../../../src/hooks/patients';
+} from '../../../../src/hooks/patients';
 
 const ActionDialog = ({
   actionName,

@@ -3,11 +3,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ArchiveDialog, InviteDialog, RestoreDialog} from './accessDialogs';
-import IconButton from '../../../components/IconButton';
-import MenuDialog from '../../../components/MenuDialog';
+import {ReportDialog, SessionExportDialog} from './exportDialogs';
+import ReassignDialog from './ReassignDialog';
+import IconButton from '../../../../components/IconButton';
+import MenuDialog from '../../../../components/MenuDialog';
 
 const ACTIONS = {
   edit: {icon: 'create-outline', routeName: 'EditPatient'},
+  report: {icon: 'document-text-outline', ActionDialog: ReportDialog},
+  export: {icon: 'grid-outline', ActionDialog: SessionExportDialog},
+  reassign: {icon: 'people-outline', ActionDialog: ReassignDialog},
   invite: {icon: 'key-outline', ActionDialog: InviteDialog},
   archive: {icon: 'archive-outline', ActionDialog: ArchiveDialog},
   restore: {icon: 'arrow-undo-outline', ActionDialog: RestoreDialog},
@@ -19,10 +24,11 @@ const PatientMenu = ({patient}) => {
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
   const ActionDialog = ACTIONS[dialogName]?.ActionDialog;
-  const actionNames =
-    patient.status === 'archived'
-      ? ['edit', 'restore']
-      : ['edit', 'invite', 'archive'];
+  const hiddenNames =
+    patient.status === 'archived' ? ['invite', 'archive'] : ['restore'];
+  const actionNames = Object.keys(ACTIONS).filter(
+    name => !hiddenNames.includes(name),
+  );
 
   const selectAction = name => {
     const {routeName} = ACTIONS[name];

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import CardHeader from '../../../components/CardHeader';
-import PlanItemRow from '../plan/PlanItemRow';
+import AppText from '../../../../components/AppText';
+import Button from '../../../../components/Button';
+import Card from '../../../../components/Card';
+import CardHeader from '../../../../components/CardHeader';
+import PlanItemRow from '../../plan/PlanItemRow';
 
 const PlanCard = ({patient, plan}) => {
   const {t} = useTranslation();

@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+
+import DeletionRequest from './DeletionRequest';
+import InviteCard from './InviteCard';
+import LatestTrend from './LatestTrend';
+import PainAlerts from './PainAlerts';
+import PendingRecommendations from './PendingRecommendations';
+import PlanCard from './PlanCard';
+import ProfileCard from './ProfileCard';
+import WeekStats from './WeekStats';
+import Banner from '../../../../components/Banner';
+import {Column} from '../../../../components/layout';
+import QueryContent from '../../../../components/QueryContent';
+import StaleDataBanner from '../../../../components/StaleDataBanner';
+import {usePatient} from '../../../../src/hooks/patients';
+import {useActivePlan} from '../../../../src/hooks/plans';
+import PrecautionsBanner from '../../PrecautionsBanner';
+import Grid from '../Grid';
+
+/** What awaits a decision comes first, or in the first of two columns. */
+const OverviewTab = ({patient, columnCount, actions}) => {
+  const {t} = useTranslation();
+  const planQuery = useActivePlan(patient.id);
+  const hasTwoColumns = columnCount === 2;
+  const profileCard = <ProfileCard patient={patient} />;
+
+  return (
+    <>
+      <StaleDataBanner query={usePatient(patient.id)} />
+      <Grid columnCount={columnCount}>
+        <Column>
+          <PainAlerts patientId={patient.id} />
+          {patient.deletionDueAt && <DeletionRequest patient={patient} />}
+          {actions}
+          {patient.inviteCode && <InviteCard patient={patient} />}
+          <PrecautionsBanner patient={patient} />
+          {patient.status === 'archived' ? (
+            <Banner
+              tone="neutral"
+              icon="archive"
+              message={t('patientDetail.archived')}
+            />
+          ) : (
+            <PendingRecommendations
+              patient={patient}
+              hasCards={hasTwoColumns}
+            />
+          )}
+          {hasTwoColumns && profileCard}
+        </Column>
+        <Column>
+          <WeekStats patient={patient} />
+          <QueryContent queries={[planQuery]} skeletonRowCount={2}>
+            {plan => <PlanCard patient={patient} plan={plan} />}
+          </QueryContent>
+          {patient.lastSessionAt && <LatestTrend patientId={patient.id} />}
+          {!hasTwoColumns && profileCard}
+        </Column>
+      </Grid>
+    </>
+  );
+};
+
+export default OverviewTab;

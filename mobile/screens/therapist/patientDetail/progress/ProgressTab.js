@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import AssessmentProgress from './AssessmentProgress';
+import ExerciseProgress from './ExerciseProgress';
+import Chip from '../../../../components/Chip';
+import {Row} from '../../../../components/layout';
+import QueryContent from '../../../../components/QueryContent';
+import {usePlannedExerciseIds} from '../../../../src/hooks/patientHistory';
+
+const ASSESSMENTS_TOPIC = 'assessments';
+
+/** A topic is the assessments or one of `exerciseIds`. */
+const TopicView = ({exerciseIds, ...contentProps}) => {
+  const {t} = useTranslation();
+  const [topic, setTopic] = useState(exerciseIds[0] ?? ASSESSMENTS_TOPIC);
+
+  const renderChip = (value, label) => (
+    <Chip
+      key={value}
+      label={label}
+      isSelected={value === topic}
+      onPress={() => setTopic(value)}
+    />
+  );
+
+  return (
+    <>
+      <View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <Row
+            gap={8}
+            role="radiogroup"
+            aria-label={t('patientDetail.tabs.progress')}>
+            {renderChip(
+              ASSESSMENTS_TOPIC,
+              t('patientDetail.progress.assessments'),
+            )}
+            {exerciseIds.map(id => renderChip(id, t(`catalogue.titles.${id}`)))}
+          </Row>
+        </ScrollView>
+      </View>
+      <ScrollView key={topic} contentContainerStyle={styles.content}>
+        {topic === ASSESSMENTS_TOPIC ? (
+          <AssessmentProgress {...contentProps} />
+        ) : (
+          <ExerciseProgress {...contentProps} exerciseId={topic} />
+        )}
+      </ScrollView>
+    </>
+  );
+};
+
+const ProgressTab = ({patient, columnCount}) => (
+  <QueryContent queries={[usePlannedExerciseIds(patient.id)]}>
+    {exerciseIds => (
+      <TopicView
+        exerciseIds={exerciseIds}
+        patientId={patient.id}
+        columnCount={columnCount}
+      />
+    )}
+  </QueryContent>
+);
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: 12, paddingBottom: 16},
+});
+
+export default ProgressTab;

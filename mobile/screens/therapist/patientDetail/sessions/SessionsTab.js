@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import SessionDialog from './SessionDialog';
+import SessionRow from './SessionRow';
+import EmptyState from '../../../../components/EmptyState';
+import PagedList from '../../../../components/PagedList';
+import {useSessions} from '../../../../src/hooks/sessions';
+
+const SessionsTab = ({patient}) => {
+  const {t} = useTranslation();
+  const [openSession, setOpenSession] = useState(null);
+
+  return (
+    <>
+      <PagedList
+        query={useSessions(patient.id)}
+        renderRow={session => (
+          <SessionRow
+            session={session}
+            onPress={() => setOpenSession(session)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            picture="stopwatch"
+            title={t('patientDetail.sessions.emptyTitle')}
+            message={t('patientDetail.sessions.emptyMessage')}
+          />
+        }
+      />
+      {openSession && (
+        <SessionDialog
+          session={openSession}
+          onClose={() => setOpenSession(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default SessionsTab;

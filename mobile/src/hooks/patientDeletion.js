@@ -1,0 +1,52 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+
+import {usePatientCounts} from './patients';
+import {deletePatient, listPatientIds} from '../api/patients';
+import {useAccount, useApi} from '../context/DeviceContext';
+import {useServices} from '../context/ServicesContext';
+import {useSync} from '../context/SyncContext';
+import {openAccountStore} from '../storage/stores';
+import {createPatientEraser} from '../sync/patientEraser';
+import {invalidatePatient} from '../sync/queryKeys';
+
+const CLEANUP_STALE_TIME_MS = 60 * 60 * 1000;
+
+const usePatientEraser = () => {
+  const {user} = useAccount();
+  const {storage, sharing} = useServices();
+  return createPatientEraser({
+    ...useSync(),
+    cacheStore: openAccountStore(storage, user.id, 'cache'),
+    sharing,
+  });
+};
+
+export const useDeletePatient = patientId => {
+  const api = useApi();
+  const {queryClient} = useSync();
+  const {erasePatient} = usePatientEraser();
+  return useMutation({
+    mutationFn: () => deletePatient(api, patientId),
+    onSuccess: () => erasePatient(patientId),
+    // The patient may have withdrawn the request, or a colleague confirmed it first.
+    onError: error =>
+      error.isPermanent && invalidatePatient(queryClient, patientId),
+  });
+};
+
+/** Erases this device's copy of patients whom a colleague or the due date deleted. */
+export const useDeletedPatientCleanup = () => {
+  const api = useApi();
+  const {eraseDeletedPatients} = usePatientEraser();
+  const {data: counts} = usePatientCounts();
+
+  useQuery({
+    // A deletion changes the total, and a new key runs the query at once.
+    queryKey: ['deletedPatients', counts && counts.all + counts.archived],
+    queryFn: () => eraseDeletedPatients(() => listPatientIds(api)),
+    enabled: Boolean(counts),
+    persister: undefined,
+    staleTime: CLEANUP_STALE_TIME_MS,
+    gcTime: 0,
+  });
+};

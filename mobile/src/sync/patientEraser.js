@@ -1,0 +1,71 @@
+import {getDraftNames} from './draftNames';
+import {getStoredQueryName} from './queryCache';
+import {getKeyPatientId, getPatientKey, queryKeys} from './queryKeys';
+
+const isPatientList = ({queryKey}) => queryKey[0] === queryKeys.patientLists[0];
+
+/** Returns the ids of the patients whose data the stored `query` holds. */
+const listQueryPatientIds = query =>
+  isPatientList(query)
+    ? (query.state.data.pages ?? []).flatMap(page =>
+        page.results.map(({id}) => id),
+      )
+    : [getKeyPatientId(query.queryKey)];
+
+/** Removes deleted patients from a therapist's device. */
+export const createPatientEraser = ({
+  queryClient,
+  cacheStore,
+  draftStore,
+  sharing,
+}) => {
+  const removeStoredQueries = async patientId => {
+    const queries = await cacheStore.listValues();
+    await cacheStore.removeValues(
+      queries
+        .filter(query => listQueryPatientIds(query).includes(patientId))
+        .map(getStoredQueryName),
+    );
+  };
+
+  const erasePatient = async patientId => {
+    const patientFilter = {queryKey: getPatientKey(patientId)};
+    const listFilter = {queryKey: queryKeys.patientLists};
+    // A response that is still on its way would store the patient again.
+    await queryClient.cancelQueries(patientFilter);
+    await queryClient.cancelQueries(listFilter);
+
+    // Storage comes first, because a query without data restores itself from it.
+    await removeStoredQueries(patientId);
+    await draftStore.removeValues(Object.values(getDraftNames(patientId)));
+    await sharing.removeSharedFiles();
+
+    queryClient.removeQueries({...listFilter, type: 'inactive'});
+    queryClient.removeQueries({
+      ...patientFilter,
+      predicate: ({queryKey}) =>
+        queryKey.length > patientFilter.queryKey.length,
+    });
+    await Promise.all([
+      queryClient.resetQueries(patientFilter),
+      queryClient.invalidateQueries(listFilter),
+    ]);
+  };
+
+  /** Erases each stored patient whom `listExistingIds()` omits, and resolves to their count. */
+  const eraseDeletedPatients = async listExistingIds => {
+    // The device is read before the server, so a patient who is added meanwhile is kept.
+    const storedIds = new Set([
+      ...(await cacheStore.listValues()).flatMap(listQueryPatientIds),
+      ...(await draftStore.listValues()).map(draft => draft.patientId),
+    ]);
+    const existingIds = new Set(await listExistingIds());
+    const deletedIds = [...storedIds].filter(id => id && !existingIds.has(id));
+    for (const patientId of deletedIds) {
+      await erasePatient(patientId);
+    }
+    return deletedIds.length;
+  };
+
+  return {erasePatient, eraseDeletedPatients};
+};
