@@ -23,7 +23,7 @@ export const drawRoom = (viewBox, colors) => {
     y: viewBox.y + viewBox.height / 2,
     radius,
   };
-  const floor = drawPath('M-2000 -11H2000V100H-2000Z', colors.tint);
+  const floor = drawPath('M-2000 -11H2000V2000H-2000Z', colors.tint);
   const shadow = {x: -16, y: -0.4, radiusX: 48, radiusY: 4};
   return [
     drawTranslucent(0.08, [drawCircle(disc, colors.tint), floor]),

@@ -15,7 +15,7 @@ const drawCreases = (data, colors) =>
 /** The shapes of the forearm, below the wrist at (0, 0). */
 export const drawRestingForearm = colors => [
   ...drawSkin('M-3.2 8L-2.7 -1H2.7L3.2 8', colors),
-  drawPath('M-3.7 6L-5.4 24H5.4L3.7 6Z', colors.sleeve),
+  drawPath('M-3.7 6L-5.4 24V200H5.4V24L3.7 6Z', colors.sleeve),
   drawStroke('M-2.9 5.8H2.9', colors.shirtShade, 2),
 ];
 

@@ -76,20 +76,20 @@ const listHandLayers = (pose, colors) => {
 };
 
 const drawMirror = colors => {
-  const outline = 'M0 24V-21.5L25.5 -25.5V24Z';
+  const outline = 'M0 200V-21.5L25.5 -25.5V200Z';
   const glints = 'M2.6 -16.6L5.6 -20.2M2.6 -13.8L8.4 -20.7M20 7L23.4 2.9';
   return [
     drawPath(outline, colors.glass),
     drawTranslucent(0.6, [drawStroke(glints, colors.white, 0.6)]),
     drawStroke(outline, colors.wood, 1.3),
-    drawStroke('M-0.5 24V-21.5', colors.woodShade, 0.6),
+    drawStroke('M-0.5 200V-21.5', colors.woodShade, 0.6),
   ];
 };
 
 export const createMirrorScene = (movement, colors) => ({
   viewBox: VIEW_BOX,
   backdrop: [
-    drawTranslucent(0.12, [drawPath('M-500 -22H500V50H-500Z', colors.tint)]),
+    drawTranslucent(0.12, [drawPath('M-500 -22H500V200H-500Z', colors.tint)]),
     ...drawMirror(colors),
     drawTransformed(WRIST, drawRestingForearm(colors)),
     drawTransformed(reflectTransform(WRIST), drawRestingForearm(colors)),

@@ -16,7 +16,7 @@ export const createFigureScene = (movement, colors) =>
     ? createMirrorScene(movement, colors)
     : BODY_SCENE_FACTORIES[movement](colors);
 
-/** Extends `viewBox` sideways or upward to the aspect ratio of `size`. */
+/** Extends `viewBox` around its centre to the aspect ratio of `size`. */
 export const fitViewBox = (viewBox, size) => {
   const scale = Math.min(
     size.width / viewBox.width,
@@ -26,7 +26,7 @@ export const fitViewBox = (viewBox, size) => {
   const height = size.height / scale;
   return {
     x: viewBox.x + (viewBox.width - width) / 2,
-    y: viewBox.y + viewBox.height - height,
+    y: viewBox.y + (viewBox.height - height) / 2,
     width,
     height,
     scale,

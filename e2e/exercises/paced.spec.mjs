@@ -1,0 +1,124 @@
+import {listSessions, publishPlan} from '../support/api.mjs';
+import {getButton, signInPatient, tapButton} from '../support/app.mjs';
+import {expect, test} from '../support/fixtures.mjs';
+import {rateSession, startExercise, stopExercise} from '../support/player.mjs';
+
+const PREPARATION_DURATION_MS = 5000;
+const MAX_LEVEL_1_SET_DURATION_MS = 36000;
+const MIN_REST_DURATION_MS = 3000;
+const TREMOR_INTERVAL_MS = 350;
+
+const openExercise = async ({page, therapist, patient}, exerciseId) => {
+  await publishPlan(therapist, patient, [{exerciseId, level: 1}]);
+  await signInPatient(page, patient);
+  await startExercise(page);
+};
+
+/** Taps late enough that the tap does not count as a tremor's repeat. */
+const tapTile = async (page, name) => {
+  await page.clock.fastForward(TREMOR_INTERVAL_MS);
+  await tapButton(page, name);
+};
+
+const startSet = async (page, number) => {
+  await expect(page.getByText(`Set ${number}:`)).toBeVisible();
+  await page.clock.fastForward(PREPARATION_DURATION_MS);
+  await expect(page.getByText(/^\d+ of \d+$/)).toBeVisible();
+};
+
+const followFirstSet = async page => {
+  await startSet(page, 1);
+  await page.clock.fastForward(MAX_LEVEL_1_SET_DURATION_MS);
+  await expect(getButton(page, 'That is right')).toBeVisible();
+};
+
+const expectSavedMetrics = async ({page, therapist, patient}, expected) => {
+  await stopExercise(page);
+  await rateSession(page);
+  await expect
+    .poll(async () => (await listSessions(therapist, patient))[0]?.metrics)
+    .toEqual(expected);
+};
+
+for (const [exerciseId, repetitionCount] of [
+  ['mirror-therapy', 6],
+  ['seated-marching', 8],
+]) {
+  test(`${exerciseId} saves a confirmed set`, async ({
+    page,
+    therapist,
+    patient,
+  }) => {
+    await openExercise({page, therapist, patient}, exerciseId);
+
+    await followFirstSet(page);
+    await tapTile(page, 'That is right');
+
+    await expectSavedMetrics(
+      {page, therapist, patient},
+      {score: 100, repetitionCount, completedSetCount: 1},
+    );
+  });
+}
+
+test('table-slides saves the corrected repetitions', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await openExercise({page, therapist, patient}, 'table-slides');
+
+  await followFirstSet(page);
+  await tapTile(page, 'One fewer');
+  await expect(page.getByText('4 of 5')).toBeVisible();
+  await tapTile(page, 'That is right');
+
+  await expectSavedMetrics(
+    {page, therapist, patient},
+    {score: 80, repetitionCount: 4, completedSetCount: 0},
+  );
+});
+
+test('knee-extension keeps its score when stopped within a set', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await openExercise({page, therapist, patient}, 'knee-extension');
+  await followFirstSet(page);
+  await tapTile(page, 'That is right');
+
+  await expect(page.getByText('Set 1 done.')).toBeVisible();
+  await page.clock.fastForward(MIN_REST_DURATION_MS);
+  await tapTile(page, 'Next set');
+  await startSet(page, 2);
+  await page.clock.fastForward(10000);
+
+  await expectSavedMetrics(
+    {page, therapist, patient},
+    {score: 100, repetitionCount: 5, completedSetCount: 1},
+  );
+});
+
+test('sit-to-stand starts once every safety question is answered with yes', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await openExercise({page, therapist, patient}, 'sit-to-stand');
+
+  await tapTile(page, 'No');
+  await expect(page.getByText('Stay seated.')).toBeVisible();
+  await tapTile(page, 'Ask again');
+  for (const number of [1, 2, 3]) {
+    await expect(page.getByText(`Safety check ${number} of 3`)).toBeVisible();
+    await tapTile(page, 'Yes');
+  }
+  await followFirstSet(page);
+  await tapTile(page, 'That is right');
+
+  await expectSavedMetrics(
+    {page, therapist, patient},
+    {score: 100, repetitionCount: 3, completedSetCount: 1},
+  );
+});

@@ -1,0 +1,82 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import ActionTile from './ActionTile';
+import SpokenPrompt from './SpokenPrompt';
+import AppText from '../../components/AppText';
+import {useTheme} from '../../src/theme';
+
+/** Lets the patient confirm the repetitions of the set, or lower them first. */
+const ConfirmationPanel = ({step: {set}, isSpoken, onConfirm}) => {
+  const {t} = useTranslation();
+  const {neglectSide, isShort} = useTheme();
+  const [count, setCount] = useState(set.repetitionCount);
+  // Two fingers can tap before React renders, which must not record the set twice.
+  const isConfirmed = useRef(false);
+
+  const confirmCount = () => {
+    if (!isConfirmed.current) {
+      isConfirmed.current = true;
+      onConfirm(count);
+    }
+  };
+
+  return (
+    <>
+      <SpokenPrompt
+        text={t('paced.confirmation.question')}
+        isSpoken={isSpoken}
+      />
+      <View
+        style={
+          neglectSide && !isShort ? styles.verticalStepper : styles.stepper
+        }>
+        <ActionTile
+          isIconOnly
+          icon="remove"
+          label={t('paced.confirmation.decrease')}
+          disabled={count === 0}
+          onTap={() => setCount(count - 1)}
+        />
+        <AppText
+          variant="title"
+          align="center"
+          aria-live="polite"
+          style={styles.count}>
+          {t('paced.counter', {number: count, total: set.repetitionCount})}
+        </AppText>
+        <ActionTile
+          isIconOnly
+          icon="add"
+          label={t('paced.confirmation.increase')}
+          disabled={count === set.repetitionCount}
+          onTap={() => setCount(count + 1)}
+        />
+      </View>
+      <ActionTile
+        isPrimary
+        icon="checkmark"
+        label={t('paced.confirmation.confirm')}
+        onTap={confirmCount}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  verticalStepper: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    gap: 4,
+  },
+  count: {flexShrink: 1},
+});
+
+export default ConfirmationPanel;

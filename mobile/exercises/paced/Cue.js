@@ -1,0 +1,39 @@
+import {StyleSheet} from 'react-native';
+
+import {useIsTablet} from './useIsTablet';
+import AppText from '../../components/AppText';
+import {Row} from '../../components/layout';
+import {useTheme} from '../../src/theme';
+
+/** The word for the current phase. Its height is constant, so the figure never resizes in a set. */
+const Cue = ({text, tone, children}) => {
+  const {tones, radii, textScale} = useTheme();
+  const isTablet = useIsTablet();
+  const shapeStyle = {
+    minHeight: isTablet ? 160 : 80,
+    borderRadius: radii.hero,
+    backgroundColor: tones[tone].background,
+  };
+  return (
+    <Row style={[styles.cue, shapeStyle]}>
+      <AppText
+        variant={isTablet && textScale === 1 ? 'display' : 'title'}
+        color={tone}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        aria-live="polite"
+        style={styles.text}>
+        {text}
+      </AppText>
+      {children}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  cue: {justifyContent: 'center', paddingHorizontal: 8},
+  text: {flexShrink: 1},
+});
+
+export default Cue;

@@ -1,0 +1,50 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import CountdownRing from './CountdownRing';
+import SpokenPrompt from './SpokenPrompt';
+import {useIsTablet} from './useIsTablet';
+import {PREPARATION_DURATION_MS} from './usePacedSets';
+import AppText from '../../components/AppText';
+import {Column} from '../../components/layout';
+import {useServices} from '../../src/context/ServicesContext';
+import {useActiveTimeout} from '../shared/useActiveTimeout';
+
+/** Names the next set and its start position. */
+const PreparationPanel = ({step, side, localeKey, clock, isSpoken, onEnd}) => {
+  const {t} = useTranslation();
+  const {haptics} = useServices();
+  const isTablet = useIsTablet();
+  const {set, setIndex, startMs} = step;
+
+  useActiveTimeout(
+    {...clock, deadlineMs: startMs + PREPARATION_DURATION_MS},
+    onEnd,
+  );
+  useEffect(() => {
+    haptics.playHit();
+  }, [haptics]);
+
+  return (
+    <Column gap={8} isCentered>
+      <CountdownRing
+        startMs={startMs}
+        durationMs={PREPARATION_DURATION_MS}
+        clock={clock}
+        size={isTablet ? 140 : 64}
+      />
+      <SpokenPrompt
+        text={t(`${localeKey}.startPosition`, {context: side})}
+        isSpoken={isSpoken}
+      />
+      <AppText color="secondaryText" align="center">
+        {t('paced.setTitle', {
+          number: setIndex + 1,
+          movement: t(`paced.movements.${set.movement}.name`),
+        })}
+      </AppText>
+    </Column>
+  );
+};
+
+export default PreparationPanel;

@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import ActionTile from './ActionTile';
+import CountdownRing from './CountdownRing';
+import SpokenPrompt from './SpokenPrompt';
+import {useIsTablet} from './useIsTablet';
+import {Column} from '../../components/layout';
+import {useActiveTimeout} from '../shared/useActiveTimeout';
+
+// The skip button replaces the confirmation button, where a slow second tap may land.
+const MIN_REST_DURATION_MS = 3000;
+
+const RestPanel = ({
+  step: {setIndex, startMs},
+  durationMs,
+  clock,
+  isSpoken,
+  onEnd,
+}) => {
+  const {t} = useTranslation();
+  const isTablet = useIsTablet();
+  const [canSkip, setCanSkip] = useState(false);
+
+  useActiveTimeout({...clock, deadlineMs: startMs + MIN_REST_DURATION_MS}, () =>
+    setCanSkip(true),
+  );
+  useActiveTimeout({...clock, deadlineMs: startMs + durationMs}, onEnd);
+
+  return (
+    <>
+      <Column gap={8} isCentered>
+        <CountdownRing
+          startMs={startMs}
+          durationMs={durationMs}
+          clock={clock}
+          size={isTablet ? 140 : 64}
+          tone="motor"
+        />
+        <SpokenPrompt
+          text={t('paced.rest.message', {number: setIndex + 1})}
+          isSpoken={isSpoken}
+        />
+      </Column>
+      <ActionTile
+        icon="play"
+        label={t('paced.rest.skip')}
+        disabled={!canSkip}
+        onTap={onEnd}
+      />
+    </>
+  );
+};
+
+export default RestPanel;

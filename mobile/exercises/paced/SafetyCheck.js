@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import ActionTile from './ActionTile';
+import SpokenPrompt from './SpokenPrompt';
+import Stage from './Stage';
+import StageLayout from './StageLayout';
+import AppText from '../../components/AppText';
+import {Column} from '../../components/layout';
+import Picture from '../../components/Picture';
+
+const CHECKS = [
+  {name: 'chair', picture: 'chair'},
+  {name: 'floor', picture: 'running-shoe'},
+  {name: 'wellbeing', picture: 'relieved-face'},
+];
+
+/** Asks one question at a time before standing. A "no" shows advice and repeats the question. */
+const SafetyCheck = ({area, isSpoken, onPass}) => {
+  const {t} = useTranslation();
+  const [checkIndex, setCheckIndex] = useState(0);
+  const [hasFailed, setHasFailed] = useState(false);
+  const {name, picture} = CHECKS[checkIndex];
+
+  const passCheck = () => {
+    if (checkIndex === CHECKS.length - 1) {
+      onPass();
+    } else {
+      setCheckIndex(checkIndex + 1);
+    }
+  };
+
+  const renderPicture = ({width, height}) => (
+    <Picture
+      name={hasFailed ? 'raised-hand' : picture}
+      size={0.6 * Math.min(width, height)}
+    />
+  );
+  const stage = (
+    <Stage
+      tone={hasFailed ? 'warning' : 'motor'}
+      renderContent={renderPicture}
+    />
+  );
+
+  return (
+    <StageLayout area={area} stage={stage}>
+      <Column gap={4}>
+        <AppText variant="caption" color="secondaryText" align="center">
+          {t('paced.safety.position', {
+            number: checkIndex + 1,
+            total: CHECKS.length,
+          })}
+        </AppText>
+        <SpokenPrompt
+          text={t(`paced.safety.${name}.${hasFailed ? 'advice' : 'question'}`)}
+          isSpoken={isSpoken}
+        />
+      </Column>
+      {hasFailed ? (
+        <ActionTile
+          icon="refresh"
+          label={t('paced.safety.retry')}
+          onTap={() => setHasFailed(false)}
+        />
+      ) : (
+        <>
+          <ActionTile
+            isPrimary
+            icon="checkmark"
+            label={t('paced.safety.yes')}
+            onTap={passCheck}
+          />
+          <ActionTile
+            icon="close"
+            label={t('paced.safety.no')}
+            onTap={() => setHasFailed(true)}
+          />
+        </>
+      )}
+    </StageLayout>
+  );
+};
+
+export default SafetyCheck;
