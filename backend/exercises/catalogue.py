@@ -41,6 +41,11 @@ class Exercise(ExerciseSpec):
     def video_path(self) -> str:
         return f"videos/{self.id}.mp4"
 
+    @property
+    def left_video_path(self) -> str:
+        """The video for a left affected side: a mirrored copy for a motor exercise."""
+        return f"videos/{self.id}-left.mp4" if self.discipline == Discipline.MOTOR else self.video_path
+
     def has_level(self, level: int) -> bool:
         return self.min_level <= level <= self.max_level
 

@@ -10,7 +10,9 @@ from core.errors import NotFoundError
 from exercises.catalogue import CATALOGUE
 
 CHUNK_SIZE_BYTES = 64 * 1024
-VIDEO_PATHS = frozenset(exercise.video_path for exercise in CATALOGUE.values())
+VIDEO_PATHS = frozenset(
+    path for exercise in CATALOGUE.values() for path in (exercise.video_path, exercise.left_video_path)
+)
 
 
 @dataclass(frozen=True, kw_only=True)

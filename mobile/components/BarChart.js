@@ -5,6 +5,7 @@ import {useTheme, useThemedStyles} from '../src/theme';
 
 const MAX_BAR_HEIGHT_DP = 104;
 const MIN_BAR_LENGTH_DP = 6;
+const CHARACTER_WIDTH_EM = 0.5;
 
 const getBarStyle = (styles, {value, isCurrent}) => {
   if (value === 0) {
@@ -38,11 +39,11 @@ const VerticalBar = ({bar, share}) => {
   );
 };
 
-const HorizontalBar = ({bar, share}) => {
+const HorizontalBar = ({bar, share, labelWidth}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.row}>
-      <BarLabel bar={bar} style={styles.rowLabel} />
+      <BarLabel bar={bar} style={{minWidth: labelWidth}} />
       <AppText variant="captionLabel" style={styles.rowValue}>
         {bar.value}
       </AppText>
@@ -64,11 +65,15 @@ const HorizontalBar = ({bar, share}) => {
  * same as a sentence. Large text and neglect stack the bars.
  */
 const BarChart = ({bars, description}) => {
-  const {isCramped, neglectSide} = useTheme();
+  const {isCramped, neglectSide, typography} = useTheme();
   const styles = useThemedStyles(createStyles);
   const isStacked = isCramped || Boolean(neglectSide);
   const Bar = isStacked ? HorizontalBar : VerticalBar;
   const maxValue = Math.max(1, ...bars.map(bar => bar.value));
+  const labelWidth =
+    CHARACTER_WIDTH_EM *
+    typography.caption.fontSize *
+    Math.max(...bars.map(bar => bar.label.length + 1));
 
   return (
     <View
@@ -77,7 +82,12 @@ const BarChart = ({bars, description}) => {
       aria-label={description}
       style={isStacked ? styles.rows : styles.columns}>
       {bars.map(bar => (
-        <Bar key={bar.label} bar={bar} share={bar.value / maxValue} />
+        <Bar
+          key={bar.label}
+          bar={bar}
+          share={bar.value / maxValue}
+          labelWidth={labelWidth}
+        />
       ))}
     </View>
   );
@@ -94,9 +104,8 @@ const createStyles = ({colors, rowDirection, startAlignment}) =>
       borderRadius: 10,
     },
     rows: {gap: 6},
-    row: {flexDirection: rowDirection, alignItems: 'center', gap: 4},
-    rowLabel: {minWidth: '18%'},
-    rowValue: {minWidth: '14%'},
+    row: {flexDirection: rowDirection, alignItems: 'center', gap: 10},
+    rowValue: {minWidth: '15%'},
     track: {flex: 1, alignItems: startAlignment},
     horizontalBar: {minWidth: MIN_BAR_LENGTH_DP, height: 22, borderRadius: 8},
     emptyBar: {backgroundColor: colors.divider},

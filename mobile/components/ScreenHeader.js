@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import ItemRow from './ItemRow';
+import {Column} from './layout';
 import {useTheme} from '../src/theme';
 
 /** A screen's title, with a back button if `onBack` is given, and `children` as actions. */
@@ -11,6 +12,9 @@ const ScreenHeader = ({title, subtitle, onBack, children}) => {
   const {t} = useTranslation();
   const {isPatient, isCramped} = useTheme();
   const isCompact = isCramped || (onBack && (!isPatient || Boolean(children)));
+  // Between two buttons, a patient's large text would break inside words.
+  const isTitleBelow = isPatient && isCramped && Boolean(onBack && children);
+
   const backButton = onBack && (
     <IconButton
       icon="chevron-back"
@@ -18,21 +22,29 @@ const ScreenHeader = ({title, subtitle, onBack, children}) => {
       onPress={() => onBack()}
     />
   );
+  const heading = (
+    <AppText variant={isCompact ? 'subtitle' : 'title'} role="heading">
+      {title}
+    </AppText>
+  );
 
   return (
-    <ItemRow leading={backButton} trailing={children} style={styles.header}>
-      <AppText variant={isCompact ? 'subtitle' : 'title'} role="heading">
-        {title}
-      </AppText>
-      {subtitle && (
-        <AppText variant={isCompact ? 'caption' : 'body'} color="secondaryText">
-          {subtitle}
-        </AppText>
-      )}
-    </ItemRow>
+    <Column gap={4}>
+      <ItemRow leading={backButton} trailing={children} style={styles.row}>
+        {!isTitleBelow && heading}
+        {subtitle && (
+          <AppText
+            variant={isCompact ? 'caption' : 'body'}
+            color="secondaryText">
+            {subtitle}
+          </AppText>
+        )}
+      </ItemRow>
+      {isTitleBelow && heading}
+    </Column>
   );
 };
 
-const styles = StyleSheet.create({header: {minHeight: 48}});
+const styles = StyleSheet.create({row: {minHeight: 48}});
 
 export default ScreenHeader;

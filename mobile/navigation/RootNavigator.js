@@ -8,6 +8,7 @@ import TherapistNavigator from './TherapistNavigator';
 import QueryScreen from '../components/QueryScreen';
 import {useAccount} from '../src/context/DeviceContext';
 import {useCatalogueQuery} from '../src/hooks/catalogue';
+import {useReminderCancellation} from '../src/hooks/reminders';
 import {useTheme} from '../src/theme';
 import {buildNavigationTheme} from '../src/theme/libraryThemes';
 
@@ -25,6 +26,7 @@ const RoleNavigator = ({role}) => {
 const RootNavigator = () => {
   const {user, isLocked} = useAccount();
   const theme = useTheme();
+  useReminderCancellation();
 
   return (
     <NavigationContainer theme={buildNavigationTheme(theme)}>

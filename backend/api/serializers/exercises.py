@@ -10,6 +10,7 @@ class ExerciseSerializer(CamelCaseSerializer):
     discipline = serializers.ChoiceField(Discipline.values)
     domain = serializers.ChoiceField(DOMAIN_NAMES)
     video_path = serializers.CharField()
+    left_video_path = serializers.CharField(help_text="Replaces videoPath for a left affected side.")
     devices = serializers.ListField(child=serializers.ChoiceField(ExerciseDevice.values))
     metrics = serializers.ListField(child=serializers.CharField())
     min_level = serializers.IntegerField()

@@ -31,7 +31,7 @@ class VideoView(APIView):
         },
     )
     def get(self, request: Request, video_path: str) -> HttpResponseBase:
-        """Return an exercise's `videoPath`. Supports Range, If-Range and If-None-Match."""
+        """Return an exercise's video. Supports Range, If-Range and If-None-Match."""
         video = get_video(video_path)
         response = get_conditional_response(request, etag=video.etag) or _build_response(request, video)
         response["ETag"] = video.etag

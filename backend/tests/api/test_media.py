@@ -32,6 +32,13 @@ def test_therapist_downloads_a_video(therapist_client):
     assert read_body(therapist_client.get(VIDEO_URL)) == CONTENT
 
 
+def test_motor_exercise_has_a_video_for_the_left_side(patient_client, video_file):
+    video_file.with_name("target-tapping-left.mp4").write_bytes(b"mirrored")
+    exercise = patient_client.get("/exercises").json()["results"][0]
+
+    assert read_body(patient_client.get(f"/media/{exercise['leftVideoPath']}")) == b"mirrored"
+
+
 def test_video_requires_sign_in(anonymous_client):
     assert anonymous_client.get(VIDEO_URL).status_code == 401
 

@@ -11,6 +11,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import {useAccount} from '../../src/context/DeviceContext';
 import {useToast} from '../../src/context/ToastContext';
+import {useTheme} from '../../src/theme';
 import ListenButton from '../player/ListenButton';
 
 const STROKE_SIGN_PICTURES = {
@@ -24,6 +25,7 @@ const STROKE_SIGN_PICTURES = {
 const HelpScreen = ({navigation}) => {
   const {t} = useTranslation();
   const showToast = useToast();
+  const {isCramped, isShort} = useTheme();
   const {user, registration} = useAccount();
   const {emergencyNumber, phoneNumber} = (user ?? registration.user).clinic;
 
@@ -38,8 +40,20 @@ const HelpScreen = ({navigation}) => {
       showToast(t('help.usePhone', {number})),
     );
 
+  // The emergency call must never need scrolling.
+  const isCallPinned = isCramped || isShort;
+  const callButton = (
+    <Button
+      variant="danger"
+      icon="call"
+      label={callLabel}
+      onPress={() => callNumber(emergencyNumber)}
+    />
+  );
+
   return (
     <Screen
+      footer={isCallPinned && callButton}
       header={
         <ScreenHeader title={t('help.title')} onBack={navigation.goBack}>
           <ListenButton
@@ -59,12 +73,7 @@ const HelpScreen = ({navigation}) => {
           </ItemRow>
         ))}
       </Card>
-      <Button
-        variant="danger"
-        icon="call"
-        label={callLabel}
-        onPress={() => callNumber(emergencyNumber)}
-      />
+      {!isCallPinned && callButton}
       {phoneNumber !== '' && (
         <>
           <AppText variant="heading" role="heading">

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 
 import SummaryView from './summary/SummaryView';
 import UploadStatus from './summary/UploadStatus';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
@@ -36,10 +35,7 @@ const SummaryScreen = ({navigation, route}) => {
         />
       }>
       <Card>
-        <ListRow
-          title={t('common.tabs.today')}
-          trailing={<AppText>{minutesText}</AppText>}
-        />
+        <ListRow title={t('common.tabs.today')} subtitle={minutesText} />
         <ProgressBar share={totalSec && doneSec / totalSec} />
       </Card>
       <UploadStatus sessionId={session.id} />

@@ -26,16 +26,12 @@ export const useSessionCheckpoint = ({profile, planItem, level}) => {
     startedAt: moment().toISOString(true),
     localDate: getLocalDate(),
   }));
-  // A failed checkpoint must not interrupt the exercise. Saving reports a full disk.
-  const {mutate: writeCheckpoint} = useMutation({
-    mutationFn: draft => checkpointStore.writeValue(draft.id, draft),
-    gcTime: 0,
-  });
 
   return ({durationSec, metrics}) => {
     const draft = {...identity, durationSec, metrics};
     if (isLongEnough(draft)) {
-      writeCheckpoint(draft);
+      // A failed checkpoint must not interrupt the exercise. Saving reports a full disk.
+      Promise.allSettled([checkpointStore.writeValue(draft.id, draft)]);
     }
     return draft;
   };

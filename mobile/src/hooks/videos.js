@@ -9,6 +9,10 @@ import {createVideoCache} from '../sync/videoCache';
 
 const VIDEOS_KEY = ['videos'];
 
+// Android's video view cannot be mirrored, so the left side has its own files.
+const getVideoPath = (exercise, affectedSide) =>
+  affectedSide === 'left' ? exercise.leftVideoPath : exercise.videoPath;
+
 const useVideoCache = () => {
   const {files, httpOptions} = useServices();
   const {connection} = useAccount();
@@ -32,7 +36,8 @@ const buildVideoQuery = (videoCache, videoPath) => ({
  * Returns {uri, error} of a video, `retryVideo`, and `discardVideo` for a file
  * that the player cannot decode. With neither `uri` nor `error`, it is loading.
  */
-export const useVideo = videoPath => {
+export const useVideo = (exercise, affectedSide) => {
+  const videoPath = getVideoPath(exercise, affectedSide);
   const queryClient = useQueryClient();
   const videoCache = useVideoCache();
   const options = buildVideoQuery(videoCache, videoPath);
@@ -67,14 +72,25 @@ export const usePlanVideoDownloads = () => {
   const catalogue = useCatalogue();
   const {data: record, dataUpdatedAt} = useTherapyRecordQuery();
   const planItems = record.plans.at(-1)?.items;
+  const {affectedSide} = record.profile;
 
   useEffect(() => {
     planItems?.forEach(({exerciseId}) =>
       queryClient.prefetchQuery(
-        buildVideoQuery(videoCache, catalogue[exerciseId].videoPath),
+        buildVideoQuery(
+          videoCache,
+          getVideoPath(catalogue[exerciseId], affectedSide),
+        ),
       ),
     );
-  }, [queryClient, videoCache, catalogue, planItems, dataUpdatedAt]);
+  }, [
+    queryClient,
+    videoCache,
+    catalogue,
+    planItems,
+    affectedSide,
+    dataUpdatedAt,
+  ]);
 };
 
 /** Returns the function that frees the disk space of every video. */

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import NativeVideo, {ViewType} from 'react-native-video';
+import NativeVideo from 'react-native-video';
 
 /** Loops the silent video at `uri` across its parent, without interrupting speech. */
 const Video = ({uri, isPaused, onError}) => (
@@ -13,8 +13,6 @@ const Video = ({uri, isPaused, onError}) => (
     mixWithOthers="mix"
     preventsDisplaySleepDuringVideoPlayback={false}
     resizeMode="cover"
-    // Android can mirror and round only a texture view.
-    viewType={ViewType.TEXTURE}
     style={StyleSheet.absoluteFill}
   />
 );

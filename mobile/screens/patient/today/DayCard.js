@@ -7,7 +7,7 @@ import ProgressRing from '../../../components/ProgressRing';
 import {useTheme, useThemedStyles} from '../../../src/theme';
 import {convertToMinutes} from '../../../src/therapy/sessions';
 
-/** The day's minutes, the patient's goal and the Start button. */
+/** The day's minutes, the patient's goal and Start. Large text omits the ring to keep Start in view. */
 const DayCard = ({today, goal, onStart}) => {
   const {t} = useTranslation();
   const {colors, isCramped} = useTheme();
@@ -18,23 +18,25 @@ const DayCard = ({today, goal, onStart}) => {
   return (
     <View style={styles.card}>
       <View style={styles.summary}>
-        <ProgressRing
-          share={doneSec / (doneSec + remainingSec)}
-          size={isCramped ? 132 : 96}
-          thickness={10}
-          color={colors.accent}
-          trackColor={colors.heroTrack}>
-          <AppText variant="title" color="onHero" maxFontSizeMultiplier={1.2}>
-            {convertToMinutes(doneSec)}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="onHero"
-            maxFontSizeMultiplier={1.2}
-            style={styles.unit}>
-            {t('common.minuteUnit')}
-          </AppText>
-        </ProgressRing>
+        {!isCramped && (
+          <ProgressRing
+            share={doneSec / (doneSec + remainingSec)}
+            size={96}
+            thickness={10}
+            color={colors.accent}
+            trackColor={colors.heroTrack}>
+            <AppText variant="title" color="onHero" maxFontSizeMultiplier={1.2}>
+              {convertToMinutes(doneSec)}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="onHero"
+              maxFontSizeMultiplier={1.2}
+              style={styles.unit}>
+              {t('common.minuteUnit')}
+            </AppText>
+          </ProgressRing>
+        )}
         <View style={styles.text}>
           <AppText variant="heading" color="onHero" align={align}>
             {t('today.day.remaining', {

@@ -9,11 +9,7 @@ import {Row} from '../../../components/layout';
 import Picture from '../../../components/Picture';
 import {useThemedStyles} from '../../../src/theme';
 
-// `side` is the one that the picture shows. The other side mirrors it.
-const LIMB_PICTURES = {
-  hand: {name: 'raised-back-of-hand', side: 'right'},
-  leg: {name: 'leg', side: 'right'},
-};
+const RIGHT_LIMB_PICTURES = {hand: 'raised-back-of-hand', leg: 'leg'};
 
 /**
  * Returns {limb, side, textKey} for a motor `exercise`, and otherwise null.
@@ -31,11 +27,10 @@ export const describeBodySide = ({bodySide, domain}, affectedSide) => {
 
 const LimbPicture = ({limb, side, isUsed}) => {
   const styles = useThemedStyles(createStyles);
-  const picture = LIMB_PICTURES[limb];
   return (
     <View style={[styles.limb, isUsed ? styles.usedLimb : styles.unusedLimb]}>
-      <View style={side !== picture.side && styles.mirrored}>
-        <Picture name={picture.name} size={36} />
+      <View style={side === 'left' && styles.mirrored}>
+        <Picture name={RIGHT_LIMB_PICTURES[limb]} size={36} />
       </View>
       {isUsed && (
         <View style={styles.checkmark}>

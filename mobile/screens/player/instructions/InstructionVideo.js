@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import AppText from '../../../components/AppText';
@@ -14,9 +14,6 @@ import {useVideo} from '../../../src/hooks/videos';
 import {useThemedStyles} from '../../../src/theme';
 
 const ASPECT_RATIO = 4 / 3;
-const PHONE_WIDTH_DP = 360;
-// Beyond a phone's width, the video grows only while the steps below it stay in view.
-const MAX_WINDOW_HEIGHT_SHARE = 0.42;
 const CONNECTION_ERROR_CODES = ['unreachable', 'timeout'];
 
 const getMessageKey = error => {
@@ -49,7 +46,7 @@ const MissingVideo = ({exercise, error, onRetry}) => {
   );
 };
 
-const VideoPlayer = ({uri, isMirrored, onError}) => {
+const VideoPlayer = ({uri, onError}) => {
   const {t} = useTranslation();
   const {Video} = useServices();
   const styles = useThemedStyles(createStyles);
@@ -60,7 +57,7 @@ const VideoPlayer = ({uri, isMirrored, onError}) => {
       aria-label={t(isPaused ? 'video.play' : 'video.pause')}
       onPress={() => setIsPaused(!isPaused)}
       style={styles.player}>
-      <View style={[styles.video, isMirrored && styles.mirrored]}>
+      <View style={styles.video}>
         <Video uri={uri} isPaused={isPaused} onError={onError} />
       </View>
       <View style={styles.indicator}>
@@ -70,38 +67,20 @@ const VideoPlayer = ({uri, isMirrored, onError}) => {
   );
 };
 
-const VideoContent = ({exercise, affectedSide}) => {
-  const {uri, error, retryVideo, discardVideo} = useVideo(exercise.videoPath);
-  if (!uri) {
-    return (
-      <MissingVideo exercise={exercise} error={error} onRetry={retryVideo} />
-    );
-  }
-  return (
-    <VideoPlayer
-      uri={uri}
-      // The videos show a right affected side.
-      isMirrored={exercise.discipline === 'motor' && affectedSide === 'left'}
-      onError={discardVideo}
-    />
-  );
-};
-
 /** The looping video of a catalogue `exercise`, or the reason why it is missing. */
 const InstructionVideo = ({exercise, affectedSide}) => {
   const styles = useThemedStyles(createStyles);
-  const {height} = useWindowDimensions();
-  const maxWidth = Math.max(
-    PHONE_WIDTH_DP,
-    height * MAX_WINDOW_HEIGHT_SHARE * ASPECT_RATIO,
+  const {uri, error, retryVideo, discardVideo} = useVideo(
+    exercise,
+    affectedSide,
   );
   return (
-    <View style={[styles.frame, {maxWidth}]}>
-      <VideoContent
-        key={exercise.id}
-        exercise={exercise}
-        affectedSide={affectedSide}
-      />
+    <View style={styles.frame}>
+      {uri ? (
+        <VideoPlayer uri={uri} onError={discardVideo} />
+      ) : (
+        <MissingVideo exercise={exercise} error={error} onRetry={retryVideo} />
+      )}
     </View>
   );
 };
@@ -110,6 +89,7 @@ const createStyles = ({colors, radii, neglectSide, startAlignment}) =>
   StyleSheet.create({
     frame: {
       width: '100%',
+      maxWidth: neglectSide ? 392 : 640,
       alignSelf: neglectSide ? startAlignment : 'center',
       overflow: 'hidden',
       borderRadius: radii.hero,
@@ -123,7 +103,6 @@ const createStyles = ({colors, radii, neglectSide, startAlignment}) =>
       alignItems: neglectSide === 'right' ? 'flex-start' : 'flex-end',
     },
     video: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-    mirrored: {transform: [{scaleX: -1}]},
     indicator: {
       margin: 10,
       padding: 11,

@@ -11,7 +11,7 @@ import {convertToMinutes, isLongEnough} from '../../../src/therapy/sessions';
 
 const PauseView = ({assignment, player}) => {
   const {t} = useTranslation();
-  const {isShort} = useTheme();
+  const {isShort, isCramped, textScale} = useTheme();
   const progress = player.getProgress();
   const doneMinutes = convertToMinutes(progress.durationSec);
   useAutomaticSpeech(
@@ -45,17 +45,19 @@ const PauseView = ({assignment, player}) => {
     <Screen footer={footer}>
       <Spacer />
       <Column isCentered>
-        <ProgressRing
-          share={progress.durationSec / assignment.durationSec}
-          size={isShort ? 176 : 200}
-          thickness={16}>
-          <AppText variant="display">{doneMinutes}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {t('player.pause.ofMinutes', {
-              minutes: convertToMinutes(assignment.durationSec),
-            })}
-          </AppText>
-        </ProgressRing>
+        {!isCramped && (
+          <ProgressRing
+            share={progress.durationSec / assignment.durationSec}
+            size={(isShort ? 176 : 200) * textScale}
+            thickness={16}>
+            <AppText variant="display">{doneMinutes}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {t('player.pause.ofMinutes', {
+                minutes: convertToMinutes(assignment.durationSec),
+              })}
+            </AppText>
+          </ProgressRing>
+        )}
         <AppText variant="title" role="heading" align="center">
           {t('player.pause.title')}
         </AppText>
