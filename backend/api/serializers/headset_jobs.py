@@ -3,8 +3,10 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.models import Language
+from api.pagination import PatientPageQuerySerializer
 from api.serializers.base import CamelCaseSerializer
 from api.serializers.sessions import build_metrics_field
+from exercises.catalogue import CATALOGUE
 from headsets.models import JOB_SYMBOLS, FailureCode, JobState
 from patients.models import AffectedSide, NeglectSide
 from therapy_sessions.models import MAX_SESSION_DURATION_SEC, MIN_SESSION_DURATION_SEC
@@ -46,6 +48,10 @@ class HeadsetJobSerializer(AnonymousJobSerializer):
     age_sec = serializers.IntegerField(
         required=False, help_text="Seconds since createdAt, by the server's clock."
     )
+
+
+class JobQuerySerializer(PatientPageQuerySerializer):
+    exercise_id = serializers.ChoiceField(list(CATALOGUE), source="plan_item__exercise_id", required=False)
 
 
 class NewJobSerializer(CamelCaseSerializer):

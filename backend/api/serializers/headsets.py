@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from api.pagination import PageQuerySerializer
 from api.serializers.base import CamelCaseSerializer, CodeField
 from headsets.models import HeadsetStatus
 
@@ -28,6 +29,10 @@ class HeadsetSerializer(ClinicHeadsetSerializer):
 
     pairing_code = serializers.CharField(source="unexpired_pairing_code", allow_null=True, required=False)
     pairing_expires_at = serializers.DateTimeField(allow_null=True, required=False)
+
+
+class HeadsetQuerySerializer(PageQuerySerializer):
+    available_to = serializers.UUIDField(required=False, help_text="Only headsets that this patient may use.")
 
 
 class HeadsetLabelSerializer(CamelCaseSerializer):

@@ -8,12 +8,13 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.models import User
-from api.pagination import PatientPageQuerySerializer, build_page_response, describe_page
+from api.pagination import build_page_response, describe_page
 from api.permissions import IsHeadset, IsUser
 from api.requests import get_caller, parse_body, parse_query
 from api.serializers.headset_jobs import (
     AnonymousJobSerializer,
     HeadsetJobSerializer,
+    JobQuerySerializer,
     JobTransitionSerializer,
     NewJobSerializer,
 )
@@ -50,12 +51,12 @@ class PendingJobListView(JobView):
 
     @extend_schema(
         operation_id="listPendingHeadsetJobs",
-        parameters=[PatientPageQuerySerializer],
+        parameters=[JobQuerySerializer],
         responses=describe_page(HeadsetJobSerializer),
     )
     def get(self, request: Request) -> Response:
         """Lists the jobs that the caller sent and that are open or have an unrated result."""
-        filters = parse_query(request, PatientPageQuerySerializer)
+        filters = parse_query(request, JobQuerySerializer)
         page = filters.pop("page")
         jobs = list_pending_jobs(caller=get_caller(request)).filter(**filters).order_by("-created_at", "id")
         return build_page_response(request, jobs, page, HeadsetJobSerializer)

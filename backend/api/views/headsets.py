@@ -8,13 +8,14 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.models import User
-from api.pagination import PageQuerySerializer, build_page_response, describe_page
+from api.pagination import build_page_response, describe_page
 from api.permissions import IsAdmin, IsAdminOrReadingUser, IsTherapist
 from api.requests import get_caller, parse_body, parse_query
 from api.serializers.headsets import (
     AvailableHeadsetSerializer,
     ClinicHeadsetSerializer,
     HeadsetLabelSerializer,
+    HeadsetQuerySerializer,
     HeadsetSerializer,
     LoanSerializer,
     PairingCodeSerializer,
@@ -23,7 +24,7 @@ from api.serializers.headsets import (
 from api.views.base import PublicView
 from headsets.models import HeadsetStatus
 from headsets.pairing import create_headset, pair_headset, renew_pairing_code
-from headsets.selectors import get_headset, list_headsets
+from headsets.selectors import build_availability_filter, get_headset, list_headsets
 from headsets.services import lend_headset, rename_headset, return_headset, revoke_headset
 from patients.selectors import resolve_patient_field
 
@@ -33,16 +34,18 @@ class HeadsetListView(APIView):
 
     @extend_schema(
         operation_id="listHeadsets",
-        parameters=[PageQuerySerializer],
+        parameters=[HeadsetQuerySerializer],
         responses=describe_page(HeadsetSerializer),
     )
     def get(self, request: Request) -> Response:
         """Lists headsets by label, with revoked ones last."""
         caller = get_caller(request)
-        page = parse_query(request, PageQuerySerializer)["page"]
+        query = parse_query(request, HeadsetQuerySerializer)
         headsets = list_headsets(caller=caller).alias(is_revoked=Q(status=HeadsetStatus.REVOKED))
+        if "available_to" in query:
+            headsets = headsets.filter(build_availability_filter(query["available_to"]))
         ordered_headsets = headsets.order_by("is_revoked", Lower("label"), "id")
-        return build_page_response(request, ordered_headsets, page, _get_serializer_class(caller))
+        return build_page_response(request, ordered_headsets, query["page"], _get_serializer_class(caller))
 
     @extend_schema(
         operation_id="createHeadset", request=HeadsetLabelSerializer, responses={201: HeadsetSerializer}
