@@ -5,6 +5,7 @@ import {STACK_OPTIONS} from './options';
 import PatientTabs from './PatientTabs';
 import QueryScreen from '../components/QueryScreen';
 import ExtraPracticeScreen from '../screens/patient/ExtraPracticeScreen';
+import HeadsetScreen from '../screens/patient/headset/HeadsetScreen';
 import HelpScreen from '../screens/patient/HelpScreen';
 import InstructionsScreen from '../screens/player/InstructionsScreen';
 import PlayerScreen from '../screens/player/PlayerScreen';
@@ -34,6 +35,7 @@ const PatientNavigator = () => {
             />
             <Stack.Screen name="Instructions" component={InstructionsScreen} />
             <Stack.Screen name="Player" component={PlayerScreen} />
+            <Stack.Screen name="Headset" component={HeadsetScreen} />
             <Stack.Screen name="Ratings" component={RatingsScreen} />
             <Stack.Screen name="Summary" component={SummaryScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />

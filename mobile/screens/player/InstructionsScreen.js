@@ -1,6 +1,7 @@
 import InstructionsView from './instructions/InstructionsView';
 import {useTherapyRecord, useToday} from '../../src/hooks/therapyRecord';
 import {getSessionDurationSec, isResting} from '../../src/schedule/today';
+import HeadsetButton from '../patient/headset/HeadsetButton';
 
 const InstructionsScreen = ({navigation, route}) => {
   const {profile, plans, painAlerts} = useTherapyRecord();
@@ -17,14 +18,19 @@ const InstructionsScreen = ({navigation, route}) => {
     level: planItem.level,
     durationSec: getSessionDurationSec(useToday(), planItem),
   };
+  const startOnTablet = () => navigation.replace('Player', {assignment});
 
   return (
     <InstructionsView
       assignment={assignment}
       needsRest={isResting(painAlerts, planItem.exerciseId)}
-      onStart={() => navigation.replace('Player', {assignment})}
-      onBack={navigation.goBack}
-    />
+      onStart={planItem.device === 'headset' ? undefined : startOnTablet}
+      onBack={navigation.goBack}>
+      <HeadsetButton
+        planItem={planItem}
+        onStart={() => navigation.replace('Headset', {assignment})}
+      />
+    </InstructionsView>
   );
 };
 
