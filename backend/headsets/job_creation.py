@@ -32,12 +32,16 @@ def create_job(*, caller: User, job_input: JobInput) -> tuple[HeadsetJob, bool]:
     plan_item = resolve_plan_item_field(caller=caller, plan_item_id=job_input.plan_item_id)
     _validate_device(plan_item)
     patient = lock_unarchived_patient(plan_item.plan.patient_id)
+    # A repeated request finds its job even if the headset has become unavailable since.
+    if stored_job := patient.headset_jobs.filter(id=job_input.id).first():
+        return stored_job, False
+
+    headset = _lock_available_headset(patient, job_input.headset_id)
     job, is_created = HeadsetJob.objects.get_or_create(
         id=job_input.id,
         defaults={
-            # A callable runs only for a new id, so a repeat finds its job after a revocation too.
-            "headset": lambda: _lock_available_headset(patient, job_input.headset_id),
-            "symbol": lambda: _choose_symbol(job_input.headset_id),
+            "headset": headset,
+            "symbol": _choose_symbol(headset),
             "patient": patient,
             "plan_item": plan_item,
             "created_by": caller,
@@ -45,11 +49,10 @@ def create_job(*, caller: User, job_input: JobInput) -> tuple[HeadsetJob, bool]:
             "duration_sec": job_input.duration_sec or plan_item.minutes * 60,
         },
     )
-    if job.patient_id != patient.pk:
+    if not is_created:
         raise IdConflictError
-    if is_created:
-        publish_job_change(job)
-    return job, is_created
+    publish_job_change(job)
+    return job, True
 
 
 def _validate_device(plan_item: PlanItem) -> None:
@@ -75,8 +78,8 @@ def _lock_available_headset(patient: Patient, headset_id: UUID) -> Headset:
     return headset
 
 
-def _choose_symbol(headset_id: UUID) -> str:
-    """Return a symbol that no open job of the headset has, or any symbol if all are in use."""
-    open_jobs = HeadsetJob.objects.filter(headset_id=headset_id, state__in=OPEN_JOB_STATES)
+def _choose_symbol(headset: Headset) -> str:
+    """Return a symbol that no open job of `headset` has, or any symbol if all are in use."""
+    open_jobs = headset.jobs.filter(state__in=OPEN_JOB_STATES)
     used_symbols = set(open_jobs.values_list("symbol", flat=True))
     return secrets.choice([symbol for symbol in JOB_SYMBOLS if symbol not in used_symbols] or JOB_SYMBOLS)

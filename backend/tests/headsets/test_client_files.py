@@ -9,8 +9,12 @@ def build_directory(settings, tmp_path):
     settings.STATIC_ROOT = tmp_path
 
 
+def test_path_without_a_trailing_slash_redirects(anonymous_client):
+    assert anonymous_client.get("/headset")["Location"] == "headset/"
+
+
 def test_client_is_served_without_a_token(anonymous_client):
-    assert anonymous_client.get("/headset", follow=True).getvalue() == b"<title>Mendway</title>"
+    assert anonymous_client.get("/headset/").getvalue() == b"<title>Mendway</title>"
 
 
 @pytest.mark.parametrize(
