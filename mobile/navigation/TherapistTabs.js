@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {renderTabBar, renderTabScene} from './options';
 import TherapistSettingsNavigator from './TherapistSettingsNavigator';
+import HeadsetsScreen from '../screens/therapist/headsets/HeadsetsScreen';
 import LibraryScreen from '../screens/therapist/library/LibraryScreen';
 import PatientsScreen from '../screens/therapist/patients/PatientsScreen';
 import {useTheme} from '../src/theme';
@@ -29,6 +30,11 @@ const TherapistTabs = () => {
         name="Library"
         component={LibraryScreen}
         options={{title: t('common.tabs.library'), iconName: 'albums'}}
+      />
+      <Tab.Screen
+        name="Headsets"
+        component={HeadsetsScreen}
+        options={{title: t('common.tabs.headsets'), iconName: 'glasses'}}
       />
       <Tab.Screen
         name="Settings"
