@@ -1,27 +1,26 @@
 import {greatest, range} from 'd3-array';
 
+// A grid without empty cells wins unless its cells are this much smaller.
+const FULL_GRID_PREFERENCE = 1.3;
+
 /**
- * Returns the cells {x, y, width, height}, row by row, of the grid that fills
- * `area` with at least `cellCount` cells that are as large as possible.
- * x and y are a cell's centre.
+ * Returns the grid {columnCount, rowCount, cellWidth, cellHeight} that fills
+ * `area` with at least `cellCount` cells, as large as possible.
  */
-export const createGridCells = (cellCount, area) => {
+export const fitGrid = (cellCount, area) => {
   const grids = range(1, cellCount + 1).map(columnCount => {
     const rowCount = Math.ceil(cellCount / columnCount);
     return {
       columnCount,
       rowCount,
-      width: area.width / columnCount,
-      height: area.height / rowCount,
+      cellWidth: area.width / columnCount,
+      cellHeight: area.height / rowCount,
     };
   });
-  const {columnCount, rowCount, width, height} = greatest(grids, grid =>
-    Math.min(grid.width, grid.height),
+  return greatest(
+    grids,
+    ({columnCount, rowCount, cellWidth, cellHeight}) =>
+      Math.min(cellWidth, cellHeight) *
+      (columnCount * rowCount === cellCount ? FULL_GRID_PREFERENCE : 1),
   );
-  return range(columnCount * rowCount).map(index => ({
-    x: ((index % columnCount) + 0.5) * width,
-    y: (Math.floor(index / columnCount) + 0.5) * height,
-    width,
-    height,
-  }));
 };

@@ -8,6 +8,7 @@
  * - computeMetrics(tally): the metrics that the catalogue lists for it
  */
 export * from './geometry.js';
+export * from './grid.js';
 export * from './levels.js';
 export * from './random.js';
 export * from './scoring.js';

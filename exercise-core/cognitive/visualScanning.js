@@ -1,10 +1,11 @@
 import {range} from 'd3-array';
 
 import {computeCenterOfCancellation} from './centerOfCancellation.js';
-import {createGridCells} from '../grid.js';
+import {fitGrid} from '../grid.js';
 import {interpolateLevel} from '../levels.js';
 import {pickNumber, shuffleItems} from '../random.js';
 import {buildMetrics, computeMean, computePercent} from '../scoring.js';
+import {getSimilarDistractorShare, listStimulusKinds} from './stimuli.js';
 
 const ITEM_COUNTS = [6, 8, 12, 16, 20, 24, 30, 36, 42, 48];
 const TARGET_SHARE = 1 / 3;
@@ -15,46 +16,41 @@ const LAST_ANCHOR_CUE_LEVEL = 5;
 
 export const getLevelParameters = level => ({
   itemCount: ITEM_COUNTS[level - 1],
-  similarDistractorShare: (level - 1) / (ITEM_COUNTS.length - 1),
+  similarDistractorShare: getSimilarDistractorShare(level),
   hasAnchorCue: level <= LAST_ANCHOR_CUE_LEVEL,
   // A board ends when this long passes without a hit.
   searchTimeoutMs: interpolateLevel(level, {easiest: 40000, hardest: 6000}),
 });
 
-const listKinds = (itemCount, similarDistractorShare) => {
-  const targetCount = Math.round(itemCount * TARGET_SHARE);
-  const similarCount = Math.round(
-    (itemCount - targetCount) * similarDistractorShare,
-  );
-  return range(itemCount).map(index => {
-    if (index < targetCount) {
-      return 'target';
-    }
-    return index < targetCount + similarCount ? 'similar' : 'different';
-  });
-};
-
 const createSideItems = ({level, random, area, side}) => {
   const {itemCount, similarDistractorShare} = getLevelParameters(level);
-  const halfArea = {width: area.width / 2, height: area.height};
-  const offsetX = side === 'left' ? 0 : halfArea.width;
-  const cells = shuffleItems(random, createGridCells(itemCount / 2, halfArea));
-  return listKinds(itemCount / 2, similarDistractorShare).map((kind, index) => {
-    const {x, y, width, height} = cells[index];
-    const cellSize = Math.min(width, height);
-    const diameter = Math.min(
-      Math.max(cellSize * DIAMETER_SHARE_OF_CELL, MIN_TOUCH_DIAMETER_DP),
-      cellSize,
-      MAX_DIAMETER_DP,
-    );
-    return {
-      kind,
-      side,
-      x: offsetX + x + pickNumber(random, -0.5, 0.5) * (width - diameter),
-      y: y + pickNumber(random, -0.5, 0.5) * (height - diameter),
-      diameter,
-    };
+  const kinds = listStimulusKinds({
+    count: itemCount / 2,
+    targetShare: TARGET_SHARE,
+    similarDistractorShare,
   });
+  const halfArea = {width: area.width / 2, height: area.height};
+  const {columnCount, rowCount, cellWidth, cellHeight} = fitGrid(
+    kinds.length,
+    halfArea,
+  );
+  const cellSize = Math.min(cellWidth, cellHeight);
+  const diameter = Math.min(
+    Math.max(cellSize * DIAMETER_SHARE_OF_CELL, MIN_TOUCH_DIAMETER_DP),
+    cellSize,
+    MAX_DIAMETER_DP,
+  );
+  const pickCoordinate = (index, size) =>
+    index * size + pickNumber(random, diameter / 2, size - diameter / 2);
+  const offsetX = side === 'left' ? 0 : halfArea.width;
+  const cellIndexes = shuffleItems(random, range(columnCount * rowCount));
+  return kinds.map((kind, index) => ({
+    kind,
+    side,
+    x: offsetX + pickCoordinate(cellIndexes[index] % columnCount, cellWidth),
+    y: pickCoordinate(Math.floor(cellIndexes[index] / columnCount), cellHeight),
+    diameter,
+  }));
 };
 
 /**

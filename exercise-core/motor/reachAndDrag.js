@@ -12,15 +12,19 @@ const EDGE_MARGIN_DP = 10;
 // Leaves a distance to travel between the object and the target on a phone.
 const MAX_DIAMETER_SHARE_OF_LONG_SIDE = 0.36;
 const MIN_GAP_DP = 40;
+const OBJECT_SHARE_OF_TARGET = 0.82;
 const SPARC_SAMPLE_RATE_HZ = 60;
 const MIN_SPARC_DURATION_MS = 250;
 
 /** An object that is held inside the target for this long is placed. */
 export const DWELL_MS = 400;
 
-export const getLevelParameters = level => ({
-  targetDiameter: interpolateLevel(level, {easiest: 230, hardest: 56}),
-  objectDiameter: interpolateLevel(level, {easiest: 180, hardest: 52}),
+/** `maxDiameter` limits the target at level 1, and the levels above shrink from there. */
+export const getLevelParameters = (level, maxDiameter = Infinity) => ({
+  targetDiameter: interpolateLevel(level, {
+    easiest: Math.min(230, maxDiameter),
+    hardest: 60,
+  }),
   distanceShare: interpolateLevel(level, {easiest: 0.3, hardest: 0.75}),
   affectedSideShare: interpolateLevel(level, {easiest: 0.5, hardest: 0.8}),
   fullCreditEfficiency: interpolateLevel(level, {easiest: 0.6, hardest: 0.97}),
@@ -46,20 +50,22 @@ const pickCircle = ({random, area, diameter, side}) => {
 
 /** Returns {object, target}: two circles {x, y, diameter} in `area`. */
 export const createTrial = ({level, random, area, affectedSide}) => {
-  const {targetDiameter, objectDiameter, distanceShare, affectedSideShare} =
-    getLevelParameters(level);
   const maxDiameter = Math.min(
     Math.min(area.width, area.height) - 2 * EDGE_MARGIN_DP,
     Math.max(area.width, area.height) * MAX_DIAMETER_SHARE_OF_LONG_SIDE,
   );
-  const scale = Math.min(1, maxDiameter / targetDiameter);
+  const {targetDiameter, distanceShare, affectedSideShare} = getLevelParameters(
+    level,
+    maxDiameter,
+  );
+  const objectDiameter = targetDiameter * OBJECT_SHARE_OF_TARGET;
   const side = pickTargetSide({random, affectedSide, affectedSideShare});
   const candidates = range(POSITION_CANDIDATE_COUNT).map(() => ({
-    object: pickCircle({random, area, diameter: objectDiameter * scale}),
-    target: pickCircle({random, area, diameter: targetDiameter * scale, side}),
+    object: pickCircle({random, area, diameter: objectDiameter}),
+    target: pickCircle({random, area, diameter: targetDiameter, side}),
   }));
   const distance = Math.max(
-    (scale * (objectDiameter + targetDiameter)) / 2 + MIN_GAP_DP,
+    (objectDiameter + targetDiameter) / 2 + MIN_GAP_DP,
     distanceShare * Math.hypot(area.width, area.height),
   );
   return least(candidates, ({object, target}) =>
