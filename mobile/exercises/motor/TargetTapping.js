@@ -1,15 +1,16 @@
 import {isInsideCircle, isRepeatedTouch, targetTapping} from 'exercise-core';
-import {useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {GestureDetector, useManualGesture} from 'react-native-gesture-handler';
+import {useTranslation} from 'react-i18next';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import TapTarget from './TapTarget';
 import {useServices} from '../../src/context/ServicesContext';
 import HitBurst, {useHitBurst} from '../shared/HitBurst';
 import Landscape from '../shared/Landscape';
+import TargetDisc from '../shared/TargetDisc';
+import TouchField from '../shared/TouchField';
 import {useActiveTimeout} from '../shared/useActiveTimeout';
+import {useGameState} from '../shared/useGameState';
+import {useTouchGesture} from '../shared/useTouchGesture';
 
 const SCENES = [
   {tone: 'motor', picture: 'sunflower'},
@@ -29,6 +30,7 @@ const TargetTapping = ({
   onResult,
   onRestPoint,
 }) => {
+  const {t} = useTranslation();
   const {haptics} = useServices();
   const [burstProps, playBurst] = useHitBurst();
   const previousTouch = useSharedValue(null);
@@ -39,64 +41,61 @@ const TargetTapping = ({
     shownAtMs: getActiveMs(),
     touches: [],
   });
-  const [shownTrial, setShownTrial] = useState(() => createTrial(null, false));
-  // Touches can arrive faster than React renders, so they update this ref.
-  const trial = useRef(shownTrial);
-  const {target, shownAtMs} = shownTrial;
+  const [{target, shownAtMs}, store] = useGameState(() =>
+    createTrial(null, false),
+  );
 
-  const endTrial = isHit => {
-    onResult(trial.current);
-    trial.current = createTrial(trial.current.target, isHit);
-    setShownTrial(trial.current);
+  const endTrial = (trial, isHit) => {
+    onResult(trial);
+    store.setState(createTrial(trial.target, isHit));
     onRestPoint();
   };
 
   const recordTouch = point => {
-    const elapsedMs = getActiveMs() - trial.current.shownAtMs;
-    trial.current = {
-      ...trial.current,
-      touches: [...trial.current.touches, {...point, elapsedMs}],
-    };
-    if (isInsideCircle(point, trial.current.target)) {
+    const trial = store.getState();
+    const touch = {...point, elapsedMs: getActiveMs() - trial.shownAtMs};
+    const touchedTrial = {...trial, touches: [...trial.touches, touch]};
+    if (isInsideCircle(point, trial.target)) {
       haptics.playHit();
-      endTrial(true);
+      endTrial(touchedTrial, true);
+    } else {
+      store.setState(touchedTrial);
     }
   };
 
-  // Each finger is judged on its own, so a resting palm blocks nothing.
-  const gesture = useManualGesture({
+  const gesture = useTouchGesture({
     enabled: !isPaused,
-    onTouchesDown: ({changedTouches}) => {
+    onDown: touch => {
       'worklet';
-      for (const {x, y} of changedTouches) {
-        const touch = {x, y, timeMs: performance.now()};
-        if (!isRepeatedTouch(touch, previousTouch.value)) {
-          previousTouch.value = touch;
-          if (isInsideCircle(touch, target)) {
-            playBurst(target);
-          }
-          scheduleOnRN(recordTouch, {x, y});
+      if (!isRepeatedTouch(touch, previousTouch.value)) {
+        previousTouch.value = touch;
+        if (isInsideCircle(touch, target)) {
+          playBurst(target);
         }
+        scheduleOnRN(recordTouch, {x: touch.x, y: touch.y});
       }
     },
   });
 
   const deadlineMs =
     shownAtMs + targetTapping.getLevelParameters(level).visibleMs;
-  useActiveTimeout({deadlineMs, isPaused, getActiveMs}, () => endTrial(false));
+  useActiveTimeout({deadlineMs, isPaused, getActiveMs}, () =>
+    endTrial(store.getState(), false),
+  );
 
   const scene = SCENES[roundIndex % SCENES.length];
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.field}>
-        <Landscape tone={scene.tone} />
-        <HitBurst {...burstProps} />
-        <TapTarget key={shownAtMs} target={target} scene={scene} />
-      </View>
-    </GestureDetector>
+    <TouchField gesture={gesture}>
+      <Landscape tone={scene.tone} />
+      <HitBurst {...burstProps} />
+      <TargetDisc
+        key={shownAtMs}
+        circle={target}
+        label={t('motor.target')}
+        {...scene}
+      />
+    </TouchField>
   );
 };
-
-const styles = StyleSheet.create({field: {flex: 1, pointerEvents: 'box-only'}});
 
 export default TargetTapping;
