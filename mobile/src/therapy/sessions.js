@@ -21,3 +21,7 @@ export const findPreviousSession = (sessions, session) =>
 
 /** Returns whole minutes for display. Any saved session counts as at least 1. */
 export const convertToMinutes = durationSec => Math.round(durationSec / 60);
+
+/** Rounds a half minute down, so that done and remaining minutes add up to the plan's. */
+export const convertToRemainingMinutes = remainingSec =>
+  Math.floor((remainingSec + 29) / 60);

@@ -5,7 +5,10 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ProgressRing from '../../../components/ProgressRing';
 import {useTheme, useThemedStyles} from '../../../src/theme';
-import {convertToMinutes} from '../../../src/therapy/sessions';
+import {
+  convertToMinutes,
+  convertToRemainingMinutes,
+} from '../../../src/therapy/sessions';
 
 /** The day's minutes, the patient's goal and Start. Large text omits the ring to keep Start in view. */
 const DayCard = ({today, goal, onStart}) => {
@@ -40,7 +43,7 @@ const DayCard = ({today, goal, onStart}) => {
         <View style={styles.text}>
           <AppText variant="heading" color="onHero" align={align}>
             {t('today.day.remaining', {
-              count: convertToMinutes(remainingSec),
+              count: convertToRemainingMinutes(remainingSec),
             })}
           </AppText>
           {goal !== '' && (

@@ -5,7 +5,10 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import {useTherapyRecord, useToday} from '../../../src/hooks/therapyRecord';
 import {listExtraPracticeItems} from '../../../src/schedule/today';
-import {convertToMinutes} from '../../../src/therapy/sessions';
+import {
+  convertToMinutes,
+  convertToRemainingMinutes,
+} from '../../../src/therapy/sessions';
 import ExerciseCard from '../ExerciseCard';
 import DayCard from './DayCard';
 import FinishedDayCard from './FinishedDayCard';
@@ -22,7 +25,10 @@ const TodayPlan = () => {
 
   const describeItem = ({status, dueSec, doneSec}) =>
     t(`today.status.${status}`, {
-      minutes: convertToMinutes(status === 'done' ? doneSec : dueSec - doneSec),
+      minutes:
+        status === 'done'
+          ? convertToMinutes(doneSec)
+          : convertToRemainingMinutes(dueSec - doneSec),
     });
 
   return (

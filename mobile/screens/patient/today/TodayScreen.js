@@ -11,6 +11,7 @@ import EmptyState from '../../../components/EmptyState';
 import EqualColumns from '../../../components/EqualColumns';
 import Screen from '../../../components/Screen';
 import {useTherapyRecordQuery} from '../../../src/hooks/therapyRecord';
+import HeadsetResultBanner from '../headset/HeadsetResultBanner';
 
 const TodayScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -26,6 +27,7 @@ const TodayScreen = ({navigation}) => {
     <Screen onRefresh={refetch}>
       <Greeting />
       <InterruptedSessionCard />
+      <HeadsetResultBanner />
       {record.plans.length > 0 ? (
         <TodayPlan />
       ) : (

@@ -38,6 +38,14 @@ it('shows the next day at midnight', async () => {
   expect(screen.getByText('10 minutes to go')).toBeOnTheScreen();
 });
 
+it('takes a minute off the plan for a session of 30 s', async () => {
+  const sessions = [buildSession(TUESDAY, {durationSec: 30})];
+
+  await renderPatientApp({record: buildTherapyRecord({sessions})});
+
+  expect(screen.getByText('9 minutes to go')).toBeOnTheScreen();
+});
+
 it('replaces Start when the day is done', async () => {
   await renderPatientApp({
     record: buildTherapyRecord({sessions: [buildSession(TUESDAY)]}),

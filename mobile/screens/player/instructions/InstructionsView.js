@@ -12,7 +12,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import {EXERCISES} from '../../../exercises/registry';
 import {useCatalogue} from '../../../src/hooks/catalogue';
 import {useTheme} from '../../../src/theme';
-import {convertToMinutes} from '../../../src/therapy/sessions';
+import {convertToRemainingMinutes} from '../../../src/therapy/sessions';
 import ListenButton from '../ListenButton';
 import BodySideCard, {describeBodySide} from './BodySideCard';
 import InstructionVideo from './InstructionVideo';
@@ -69,7 +69,7 @@ const InstructionsView = ({
   const header = (
     <ScreenHeader
       title={t(`catalogue.titles.${exerciseId}`)}
-      subtitle={`${t('common.minutes', {count: convertToMinutes(durationSec)})} · ${t('common.level', {level})}`}
+      subtitle={`${t('common.minutes', {count: convertToRemainingMinutes(durationSec)})} · ${t('common.level', {level})}`}
       onBack={onBack}>
       <ListenButton text={spokenText} isAutomatic={profile.aphasiaSupport} />
     </ScreenHeader>
