@@ -16,7 +16,7 @@ const PULSE_DURATION_MS = 1400;
 const MAX_HALO_SIZE_DP = 220;
 
 const Illustration = ({tone, isPulsing}) => {
-  const {tones, isCramped} = useTheme();
+  const {tones, isCramped, isShort} = useTheme();
   const {height} = useWindowDimensions();
   const size = Math.min(MAX_HALO_SIZE_DP, height * (isCramped ? 0.14 : 0.24));
   const scale = useSharedValue(1);
@@ -34,6 +34,10 @@ const Illustration = ({tone, isPulsing}) => {
       : withTiming(1);
   }, [isPulsing, scale]);
 
+  // A phone in landscape needs its height for the text.
+  if (isShort) {
+    return null;
+  }
   return (
     <View style={[styles.illustration, {width: size, height: size}]}>
       <Animated.View
