@@ -60,9 +60,9 @@ def create_patient(*, created_by: User, patient_id: UUID, fields: dict[str, Any]
             raise IdConflictError
         return stored_patient, False
 
-    patient = Patient(user=user, clinic_id=created_by.clinic_id, therapist=created_by)
+    patient = Patient(user=user, clinic_id=created_by.clinic_id)
     assign_invite_code(patient)
-    _save_fields(patient=patient, changed_by=created_by, fields=fields)
+    _save_fields(patient=patient, changed_by=created_by, fields={"therapist_id": created_by.id} | fields)
     return patient, True
 
 
@@ -92,9 +92,10 @@ def save_patient_status(*, patient: Patient, status: PatientStatus) -> None:
 
 
 def _save_fields(*, patient: Patient, changed_by: User, fields: dict[str, Any]) -> None:
-    if "therapist_id" in fields:
-        active_therapists = list_therapists(caller=changed_by).filter(is_active=True)
-        if not active_therapists.filter(id=fields["therapist_id"]).exists():
+    if fields.get("therapist_id", patient.therapist_id) != patient.therapist_id:
+        # The lock makes a concurrent deactivation wait, so that it reassigns this patient too.
+        therapists = list_therapists(caller=changed_by).select_for_update(no_key=True)
+        if not therapists.filter(id=fields["therapist_id"], is_active=True).exists():
             raise InvalidFieldError("therapistId", "No active therapist has this id.")
     for name, value in fields.items():
         setattr(patient.user if name in USER_FIELD_NAMES else patient, name, value)

@@ -38,9 +38,11 @@ const ClinicStack = () => (
 );
 
 // No other route exists during a supervision, so no other patient is reachable.
-const SupervisionStack = () => (
+const SupervisionStack = ({supervision}) => (
   <Stack.Navigator screenOptions={STACK_OPTIONS}>
-    <Stack.Screen name="Supervision" component={SupervisionScreen} />
+    <Stack.Screen name="Supervision">
+      {() => <SupervisionScreen supervision={supervision} />}
+    </Stack.Screen>
   </Stack.Navigator>
 );
 
@@ -49,7 +51,11 @@ const TherapistNavigator = () => {
   return (
     <QueryScreen queries={[useSupervisionQuery()]} title={t('common.appName')}>
       {({supervision}) =>
-        supervision ? <SupervisionStack /> : <ClinicStack />
+        supervision ? (
+          <SupervisionStack supervision={supervision} />
+        ) : (
+          <ClinicStack />
+        )
       }
     </QueryScreen>
   );

@@ -41,6 +41,18 @@ export const createUploadQueue = ({store, uploadEntry, onUploaded}) => {
     mergeEntries([entry]);
   };
 
+  const removeEntries = async ids => {
+    await store.removeValues(ids);
+    setState(omitEntries(ids));
+  };
+
+  /** Removes the entries of a deleted patient, which the server can never accept. */
+  const removePatientEntries = async patientId => {
+    await loadEntries();
+    const entries = getState().filter(({body}) => body.patientId === patientId);
+    await removeEntries(entries.map(entry => entry.body.id));
+  };
+
   /** Resolves once the entry is on disk. */
   const enqueueUpload = (kind, body) =>
     saveEntry({kind, body, queuedAt: Date.now()});
@@ -73,10 +85,8 @@ export const createUploadQueue = ({store, uploadEntry, onUploaded}) => {
     await loadEntries();
     const uploads = await uploadPendingEntries();
     if (uploads.length > 0) {
-      const ids = uploads.map(upload => upload.record.id);
       await onUploaded(uploads);
-      await store.removeValues(ids);
-      setState(omitEntries(ids));
+      await removeEntries(uploads.map(upload => upload.record.id));
     }
     return listPendingEntries().length;
   };
@@ -96,5 +106,6 @@ export const createUploadQueue = ({store, uploadEntry, onUploaded}) => {
     enqueueUpload,
     flushUploads,
     clearRejections,
+    removePatientEntries,
   };
 };

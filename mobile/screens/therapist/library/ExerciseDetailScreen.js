@@ -7,6 +7,7 @@ import StepperField from '../../../components/fields/StepperField';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import {useCatalogue} from '../../../src/hooks/catalogue';
+import InstructionVideo from '../../player/instructions/InstructionVideo';
 
 const ExerciseDetailScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -42,6 +43,7 @@ const ExerciseDetailScreen = ({navigation, route}) => {
 
   return (
     <Screen header={header} footer={footer}>
+      <InstructionVideo exercise={exercise} affectedSide="right" />
       <ExerciseFacts exercise={exercise} />
     </Screen>
   );

@@ -1,45 +1,23 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import PatientAppearance from './PatientAppearance';
-import {useToast} from '../../../src/context/ToastContext';
-import {useSessionCheckpoint} from '../../../src/hooks/sessionRecording';
 import {useSupervisedRecord} from '../../../src/hooks/useSupervisedRecord';
 import {isResting} from '../../../src/schedule/today';
-import {isLongEnough} from '../../../src/therapy/sessions';
+import HeadsetButton from '../../patient/headset/HeadsetButton';
+import HeadsetView from '../../patient/headset/HeadsetView';
 import InstructionsView from '../../player/instructions/InstructionsView';
-import TaskView from '../../player/task/TaskView';
+import RecordedTask from '../../player/task/RecordedTask';
 
-const RecordedTask = ({assignment, onResult, onClose}) => {
-  const {t} = useTranslation();
-  const showToast = useToast();
-  const saveCheckpoint = useSessionCheckpoint(assignment);
-
-  const finishExercise = ({isPainful, ...progress}) => {
-    const draft = saveCheckpoint(progress);
-    if (isLongEnough(draft) || isPainful) {
-      onResult({draft, isPainful});
-    } else {
-      showToast(t('player.notSaved'));
-      onClose();
-    }
-  };
-
-  return (
-    <TaskView
-      assignment={assignment}
-      onCheckpoint={saveCheckpoint}
-      onFinish={finishExercise}
-    />
-  );
-};
-
-/** Explains and plays `assignment`. `onResult` receives {draft, isPainful}. */
-const SupervisedExercise = props => {
-  const {assignment, onClose} = props;
+/**
+ * Explains and plays `assignment`, or resumes the headset job `initialJob`.
+ * `onResult` receives {draft, isPainful}.
+ */
+const SupervisedExercise = ({initialJob, ...taskProps}) => {
+  const {assignment, onClose} = taskProps;
   const {profile, planItem} = assignment;
   const {painAlerts} = useSupervisedRecord(profile.id, planItem.exerciseId);
-  const [device, setDevice] = useState(null);
+  const [device, setDevice] = useState(initialJob ? 'headset' : null);
+  const startOnTablet = () => setDevice('tablet');
 
   return (
     <PatientAppearance profile={profile}>
@@ -47,11 +25,22 @@ const SupervisedExercise = props => {
         <InstructionsView
           assignment={assignment}
           needsRest={isResting(painAlerts, planItem.exerciseId)}
-          onStart={() => setDevice('tablet')}
-          onBack={onClose}
+          onStart={startOnTablet}
+          onBack={onClose}>
+          <HeadsetButton
+            planItem={planItem}
+            onStart={() => setDevice('headset')}
+          />
+        </InstructionsView>
+      )}
+      {device === 'tablet' && <RecordedTask {...taskProps} />}
+      {device === 'headset' && (
+        <HeadsetView
+          {...taskProps}
+          initialJob={initialJob}
+          onUseTablet={startOnTablet}
         />
       )}
-      {device === 'tablet' && <RecordedTask {...props} />}
     </PatientAppearance>
   );
 };

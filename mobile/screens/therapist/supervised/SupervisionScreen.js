@@ -4,14 +4,10 @@ import ExerciseChoiceView from './ExerciseChoiceView';
 import SupervisedExercise from './SupervisedExercise';
 import SupervisedRatings from './SupervisedRatings';
 import UnlockView from './UnlockView';
-import {useSupervisionQuery} from '../../../src/hooks/supervision';
 
 /** The only screen of a therapist's device while it is with a patient. */
-const SupervisionScreen = () => {
-  // The screen outlives the stored supervision by its closing transition.
-  const [{profile, planItems}] = useState(
-    useSupervisionQuery().data.supervision,
-  );
+const SupervisionScreen = ({supervision}) => {
+  const {profile, planItems} = supervision;
   const [step, setStep] = useState({name: 'choice'});
   const showChoice = () => setStep({name: 'choice'});
   const showRatings = result => setStep({name: 'ratings', result});
@@ -20,7 +16,7 @@ const SupervisionScreen = () => {
     case 'exercise':
       return (
         <SupervisedExercise
-          assignment={step.assignment}
+          {...step.exercise}
           onResult={showRatings}
           onClose={showChoice}
         />
@@ -40,7 +36,7 @@ const SupervisionScreen = () => {
         <ExerciseChoiceView
           profile={profile}
           planItems={planItems}
-          onStart={assignment => setStep({name: 'exercise', assignment})}
+          onStart={exercise => setStep({name: 'exercise', exercise})}
           onRate={showRatings}
           onEnd={() => setStep({name: 'unlock'})}
         />
