@@ -1,0 +1,59 @@
+import {readDeviceStorage, selectRadio, shareFile} from './steps.mjs';
+import {activatePatient, createColleague} from '../support/api.mjs';
+import {getHeading, openPatient, tapButton} from '../support/app.mjs';
+import {expect, test} from '../support/fixtures.mjs';
+
+const confirmDeletion = async page => {
+  await tapButton(page, /Deletion requested/);
+  await tapButton(page, 'Continue to deletion');
+  await tapButton(page, 'Delete permanently');
+};
+
+const leaveAssessmentDraft = async page => {
+  await tapButton(page, 'New assessment');
+  await selectRadio(page, '5');
+  await tapButton(page, 'Back');
+};
+
+const expectErased = async (page, patient) => {
+  await expect(getHeading(page, 'Records deleted')).toBeVisible();
+  await expect
+    .poll(() => readDeviceStorage(page))
+    .not.toMatch(new RegExp(`${patient.id}|${patient.displayName}`));
+};
+
+test.beforeEach(async ({patient}) => {
+  const patientApi = await activatePatient(patient);
+  await patientApi.post('/me/deletion-request');
+});
+
+test('a deletion request offers the report first', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await openPatient(page, therapist, patient);
+
+  await tapButton(page, /Deletion requested/);
+  const file = await shareFile(page, 'Share the report');
+
+  expect(file.content).toMatch(/^%PDF-/);
+});
+
+test('a confirmed deletion leaves nothing on any therapist device', async ({
+  page,
+  secondPage: colleaguePage,
+  therapist,
+  patient,
+}) => {
+  await openPatient(colleaguePage, await createColleague(therapist), patient);
+  await leaveAssessmentDraft(colleaguePage);
+  await openPatient(page, therapist, patient);
+  await leaveAssessmentDraft(page);
+  expect(await readDeviceStorage(page)).toContain(patient.displayName);
+
+  await confirmDeletion(page);
+
+  await expectErased(page, patient);
+  await expectErased(colleaguePage, patient);
+});
