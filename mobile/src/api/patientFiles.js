@@ -1,4 +1,6 @@
 /* global btoa */
+import {ApiError} from './errors';
+
 export const FILE_KINDS = {
   report: {extension: 'pdf', mimeType: 'application/pdf'},
   sessions: {extension: 'csv', mimeType: 'text/csv'},
@@ -14,22 +16,35 @@ const convertToBinaryString = buffer =>
  * refreshes the token. The server writes its JSON in ASCII.
  */
 const createBodyDecoder = mimeType => (buffer, headers) => {
-  const contentType = headers['content-type'] ?? '';
+  const contentType = headers.get('Content-Type') ?? '';
   if (contentType.startsWith('application/json')) {
     return JSON.parse(convertToBinaryString(buffer));
   }
-  if (!contentType.startsWith(mimeType)) {
-    throw new Error(`Content-Type is "${contentType}", not ${mimeType}.`);
-  }
-  return btoa(convertToBinaryString(buffer));
+  return contentType.startsWith(mimeType)
+    ? btoa(convertToBinaryString(buffer))
+    : null;
 };
 
 /** Resolves to the content, in base64, of the patient's file of `fileKind`. */
-export const downloadPatientFile = (api, {patientId, fileKind, params}) => {
+export const downloadPatientFile = async (
+  api,
+  {patientId, fileKind, params},
+) => {
   const {extension, mimeType} = FILE_KINDS[fileKind];
-  return api.get(`/patients/${patientId}/${fileKind}.${extension}`, {
-    params,
-    responseType: 'arraybuffer',
-    transformResponse: createBodyDecoder(mimeType),
-  });
+  const base64 = await api.get(
+    `/patients/${patientId}/${fileKind}.${extension}`,
+    {
+      params,
+      responseType: 'arraybuffer',
+      transformResponse: createBodyDecoder(mimeType),
+    },
+  );
+  // Another type of content came from a proxy or a captive portal.
+  if (typeof base64 !== 'string') {
+    throw new ApiError({
+      code: 'unreachable',
+      detail: `The response body is not ${mimeType}.`,
+    });
+  }
+  return base64;
 };

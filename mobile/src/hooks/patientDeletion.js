@@ -21,20 +21,28 @@ const usePatientEraser = () => {
   });
 };
 
-export const useDeletePatient = patientId => {
+/** Calls `onWithdrawn` if the patient has withdrawn their request meanwhile. */
+export const useDeletePatient = (patientId, onWithdrawn) => {
   const api = useApi();
   const {queryClient} = useSync();
   const {erasePatient} = usePatientEraser();
   return useMutation({
     mutationFn: () => deletePatient(api, patientId),
     onSuccess: () => erasePatient(patientId),
-    // The patient may have withdrawn the request, or a colleague confirmed it first.
-    onError: error =>
-      error.isPermanent && invalidatePatient(queryClient, patientId),
+    onError: error => {
+      if (error.code === 'deletion_not_requested') {
+        onWithdrawn();
+      }
+      // A colleague may also have confirmed first, or the response was lost.
+      invalidatePatient(queryClient, patientId);
+    },
   });
 };
 
-/** Erases this device's copy of patients whom a colleague or the due date deleted. */
+/**
+ * Erases this device's copy of patients who were deleted elsewhere. As a query,
+ * a failed run repeats when the app reconnects or returns to the foreground.
+ */
 export const useDeletedPatientCleanup = () => {
   const api = useApi();
   const {eraseDeletedPatients} = usePatientEraser();

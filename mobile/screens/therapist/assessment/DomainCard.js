@@ -8,8 +8,8 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import TextField from '../../../components/fields/TextField';
 import Icon from '../../../components/Icon';
+import ItemRow from '../../../components/ItemRow';
 import {Column, Row} from '../../../components/layout';
-import ListRow from '../../../components/ListRow';
 import {useFormat} from '../../../src/locales/useFormat';
 import {getScaleIndex} from '../../../src/therapy/domains';
 
@@ -49,6 +49,16 @@ const ScoreBadge = ({score, previous}) => {
   return <Badge label={t('assessment.change.same', values)} />;
 };
 
+/** `children` moves below `title` if they do not fit side by side. */
+const TitleRow = ({title, children}) => (
+  <Row gap={4} wrap style={styles.titleRow}>
+    <AppText variant="heading" style={styles.title}>
+      {title}
+    </AppText>
+    {children}
+  </Row>
+);
+
 const DomainCard = ({
   domain,
   score,
@@ -64,15 +74,13 @@ const DomainCard = ({
   const title = t(`catalogue.domains.${domain}`);
 
   if (!isOpen) {
-    const trailing = (
-      <>
-        <ScoreBadge score={score} previous={previous} />
-        <Icon name="chevron-down" color="secondaryText" />
-      </>
-    );
     return (
       <Card aria-expanded={false} onPress={onOpen} style={styles.collapsed}>
-        <ListRow title={title} titleVariant="heading" trailing={trailing} />
+        <ItemRow trailing={<Icon name="chevron-down" color="secondaryText" />}>
+          <TitleRow title={title}>
+            <ScoreBadge score={score} previous={previous} />
+          </TitleRow>
+        </ItemRow>
       </Card>
     );
   }
@@ -88,7 +96,7 @@ const DomainCard = ({
   );
   return (
     <Card style={styles.expanded}>
-      <ListRow title={title} titleVariant="heading" trailing={previousText} />
+      <TitleRow title={title}>{previousText}</TitleRow>
       <ScoreGrid label={title} value={score} onChange={onScoreChange} />
       <Row>
         <Column fill>
@@ -120,6 +128,8 @@ const DomainCard = ({
 };
 
 const styles = StyleSheet.create({
+  titleRow: {justifyContent: 'space-between', paddingVertical: 12},
+  title: {flexShrink: 1},
   collapsed: {paddingVertical: 2},
   expanded: {gap: 8, paddingTop: 2},
 });

@@ -59,13 +59,15 @@ const BADGES = [
 ];
 const ARCHIVED_BADGE = {name: 'archived', tone: 'neutral', icon: 'archive'};
 
-const PatientBadges = ({patient}) => {
+const PatientBadges = ({patient, isIndented}) => {
   const {t} = useTranslation();
   const {formatShortDate} = useFormat();
+  const openBadges = BADGES.filter(badge => badge.isShown(patient));
+  // Archiving does not stop a requested deletion.
   const badges =
     patient.status === 'archived'
-      ? [ARCHIVED_BADGE]
-      : BADGES.filter(badge => badge.isShown(patient));
+      ? [...openBadges.filter(({name}) => name === 'deletion'), ARCHIVED_BADGE]
+      : openBadges;
   const values = {
     pain: patient.maxOpenPain,
     date: patient.deletionDueAt && formatShortDate(patient.deletionDueAt),
@@ -78,7 +80,7 @@ const PatientBadges = ({patient}) => {
 
   return (
     badges.length > 0 && (
-      <Row gap={6} wrap style={styles.badges}>
+      <Row gap={6} wrap style={isIndented && styles.indented}>
         {badges.map(({name, tone, icon}) => (
           <Badge
             key={name}
@@ -92,6 +94,6 @@ const PatientBadges = ({patient}) => {
   );
 };
 
-const styles = StyleSheet.create({badges: {marginLeft: 58}});
+const styles = StyleSheet.create({indented: {marginLeft: 58}});
 
 export default PatientBadges;

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useListLayout} from './paneLayout';
 import PatientFilters from './PatientFilters';
 import PatientRow from './PatientRow';
 import {useOpenPatient} from './useOpenPatient';
@@ -25,6 +26,7 @@ const PatientList = ({selectedId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openPatient = useOpenPatient();
+  const {isNarrow} = useListLayout();
   const [filter, setFilter] = useState('all');
   const [search, setSearch] = useState('');
   const patientsQuery = usePatients({filter, search});
@@ -70,6 +72,7 @@ const PatientList = ({selectedId}) => {
           <PatientRow
             patient={patient}
             isSelected={patient.id === selectedId}
+            hasAvatar={!isNarrow}
             onOpen={openPatient}
           />
         )}

@@ -9,7 +9,7 @@ import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import {useFormat} from '../../../src/locales/useFormat';
 
-const PatientRow = ({patient, isSelected, onOpen}) => {
+const PatientRow = ({patient, isSelected, hasAvatar, onOpen}) => {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   return (
@@ -18,7 +18,7 @@ const PatientRow = ({patient, isSelected, onOpen}) => {
       onPress={() => onOpen(patient.id)}
       style={styles.card}>
       <ListRow
-        leading={<Avatar name={patient.displayName} />}
+        leading={hasAvatar && <Avatar name={patient.displayName} />}
         title={patient.displayName}
         titleVariant="heading"
         subtitle={t('patients.strokeOn', {
@@ -31,7 +31,7 @@ const PatientRow = ({patient, isSelected, onOpen}) => {
           />
         }
       />
-      <PatientBadges patient={patient} />
+      <PatientBadges patient={patient} isIndented={hasAvatar} />
     </Card>
   );
 };

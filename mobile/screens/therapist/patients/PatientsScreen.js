@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useListLayout} from './paneLayout';
 import PatientList from './PatientList';
 import EmptyState from '../../../components/EmptyState';
+import Screen from '../../../components/Screen';
 import {useDeletedPatientCleanup} from '../../../src/hooks/patientDeletion';
 import {useThemedStyles} from '../../../src/theme';
 import PatientDetail from '../patientDetail/PatientDetail';
@@ -31,11 +32,13 @@ const PatientsScreen = ({route}) => {
           {patientId ? (
             <PatientDetail key={patientId} patientId={patientId} />
           ) : (
-            <EmptyState
-              picture="card-index-dividers"
-              title={t('patients.select.title')}
-              message={t('patients.select.message')}
-            />
+            <Screen>
+              <EmptyState
+                picture="card-index-dividers"
+                title={t('patients.select.title')}
+                message={t('patients.select.message')}
+              />
+            </Screen>
           )}
         </View>
       )}

@@ -5,19 +5,22 @@ import {useLayoutSize} from '../../../components/useLayoutSize';
 import {useTheme} from '../../../src/theme';
 
 const MIN_SPLIT_WIDTH_DP = 768;
+const MIN_FULL_SPLIT_WIDTH_DP = 880;
 const MAX_LIST_WIDTH_DP = 380;
 const MIN_TWO_COLUMN_WIDTH_DP = 680;
 
 const useTotalTextScale = () =>
   useTheme().textScale * Math.max(1, useWindowDimensions().fontScale);
 
-/** Returns whether the patient's detail fits beside the list, and the list's maximum width. */
+/** `isSplit`: the detail fits beside the list. `isNarrow`: a row has no space for an avatar. */
 export const useListLayout = () => {
   const {width} = useWindowDimensions();
-  const {isShort} = useTheme();
+  const {isShort, isCramped} = useTheme();
   const scale = useTotalTextScale();
+  const isSplit = !isShort && width >= MIN_SPLIT_WIDTH_DP * scale;
   return {
-    isSplit: !isShort && width >= MIN_SPLIT_WIDTH_DP * scale,
+    isSplit,
+    isNarrow: isSplit ? width < MIN_FULL_SPLIT_WIDTH_DP * scale : isCramped,
     maxListWidth: MAX_LIST_WIDTH_DP * scale,
   };
 };

@@ -81,7 +81,7 @@ const PlanItemEditor = ({item, onChange, onRemove}) => {
       <SwitchField {...bindField('requiresAssistance')} />
       <TextField
         {...bindField('patientInstructions')}
-        placeholder={t('plan.instructionsPlaceholder')}
+        hint={t('plan.instructionsHint')}
         maxLength={300}
       />
     </Card>

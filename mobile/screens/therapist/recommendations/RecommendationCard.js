@@ -15,6 +15,7 @@ import ListRow from '../../../components/ListRow';
 import NoteDialog from '../../../components/NoteDialog';
 import {useCatalogue} from '../../../src/hooks/catalogue';
 import {useRejectRecommendation} from '../../../src/hooks/recommendations';
+import {useTheme} from '../../../src/theme';
 
 const CHANGED_FIELDS = {level: 'level', dose: 'minutes'};
 
@@ -53,6 +54,7 @@ const RecommendationCard = ({
   const {t} = useTranslation();
   const {id, patientId, exerciseId, kind, proposed, current, reason} =
     recommendation;
+  const {isCramped} = useTheme();
   const exercise = useCatalogue()[exerciseId];
   const rejection = useRejectRecommendation(patientId);
   const [isRejecting, setIsRejecting] = useState(false);
@@ -66,7 +68,7 @@ const RecommendationCard = ({
       {onToggle && (
         <Checkbox label={label} isChecked={isSelected} onPress={onToggle} />
       )}
-      <ExerciseTile exercise={exercise} />
+      {!isCramped && <ExerciseTile exercise={exercise} />}
     </>
   );
 

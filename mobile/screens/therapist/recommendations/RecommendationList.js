@@ -12,6 +12,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import {useToast} from '../../../src/context/ToastContext';
 import {useRunEngine} from '../../../src/hooks/recommendations';
+import {useTheme} from '../../../src/theme';
 import PrecautionsBanner from '../PrecautionsBanner';
 import AcceptButton from './AcceptButton';
 import RecommendationCard from './RecommendationCard';
@@ -19,10 +20,12 @@ import RecommendationCard from './RecommendationCard';
 const RecommendationList = ({patient, recommendations}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isCramped} = useTheme();
   const showToast = useToast();
   const engineRun = useRunEngine(patient.id);
   const [selectedIds, setSelectedIds] = useState([]);
   const selected = recommendations.filter(({id}) => selectedIds.includes(id));
+  const isEmpty = recommendations.length === 0;
   const hasSeveral = recommendations.length > 1;
 
   const runEngine = () =>
@@ -35,12 +38,22 @@ const RecommendationList = ({patient, recommendations}) => {
         ),
     });
 
+  const renderEngineButton = variant => (
+    <Button
+      variant={variant}
+      icon="refresh"
+      label={t('recommendations.runEngine')}
+      isLoading={engineRun.isPending}
+      onPress={runEngine}
+    />
+  );
+
   const header = (
     <ScreenHeader
       title={t('recommendations.title')}
       subtitle={patient.displayName}
       onBack={navigation.goBack}>
-      {recommendations.length > 0 && (
+      {!isEmpty && !isCramped && (
         <IconButton
           icon="refresh"
           label={t('recommendations.runEngine')}
@@ -70,18 +83,13 @@ const RecommendationList = ({patient, recommendations}) => {
   return (
     <Screen header={header} footer={footer}>
       <ErrorBanner error={engineRun.error} />
-      {recommendations.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           picture="light-bulb"
           tone="warning"
           title={t('recommendations.empty.title')}
           message={t('recommendations.empty.message')}>
-          <Button
-            icon="refresh"
-            label={t('recommendations.runEngine')}
-            isLoading={engineRun.isPending}
-            onPress={runEngine}
-          />
+          {renderEngineButton('primary')}
           <Button
             variant="tonal"
             label={t('plan.edit')}
@@ -112,6 +120,7 @@ const RecommendationList = ({patient, recommendations}) => {
           {t('recommendations.expiryHint')}
         </AppText>
       )}
+      {!isEmpty && isCramped && renderEngineButton('tonal')}
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import ConfirmDialog from '../../../../components/ConfirmDialog';
 import Dialog from '../../../../components/Dialog';
 import ErrorBanner from '../../../../components/ErrorBanner';
 import {Column} from '../../../../components/layout';
+import {useToast} from '../../../../src/context/ToastContext';
 import {useDeletePatient} from '../../../../src/hooks/patientDeletion';
 import {useSharePatientFile} from '../../../../src/hooks/sharing';
 import {useFormat} from '../../../../src/locales/useFormat';
@@ -47,7 +48,10 @@ const ReportOfferDialog = ({patient, onContinue, onClose}) => {
 const DeletionRequest = ({patient}) => {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
-  const deletion = useDeletePatient(patient.id);
+  const showToast = useToast();
+  const deletion = useDeletePatient(patient.id, () =>
+    showToast(t('records.deletion.withdrawn')),
+  );
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
 

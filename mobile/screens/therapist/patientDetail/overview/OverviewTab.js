@@ -22,6 +22,11 @@ const OverviewTab = ({patient, columnCount, actions}) => {
   const {t} = useTranslation();
   const planQuery = useActivePlan(patient.id);
   const hasTwoColumns = columnCount === 2;
+  // The profile goes into the shorter column.
+  const isProfileInFirstColumn =
+    hasTwoColumns &&
+    patient.pendingRecommendationCount === 0 &&
+    !patient.inviteCode;
   const profileCard = <ProfileCard patient={patient} />;
 
   return (
@@ -29,7 +34,9 @@ const OverviewTab = ({patient, columnCount, actions}) => {
       <StaleDataBanner query={usePatient(patient.id)} />
       <Grid columnCount={columnCount}>
         <Column>
-          <PainAlerts patientId={patient.id} />
+          {patient.openPainAlertCount > 0 && (
+            <PainAlerts patientId={patient.id} />
+          )}
           {patient.deletionDueAt && <DeletionRequest patient={patient} />}
           {actions}
           {patient.inviteCode && <InviteCard patient={patient} />}
@@ -46,7 +53,7 @@ const OverviewTab = ({patient, columnCount, actions}) => {
               hasCards={hasTwoColumns}
             />
           )}
-          {hasTwoColumns && profileCard}
+          {isProfileInFirstColumn && profileCard}
         </Column>
         <Column>
           <WeekStats patient={patient} />
@@ -54,7 +61,7 @@ const OverviewTab = ({patient, columnCount, actions}) => {
             {plan => <PlanCard patient={patient} plan={plan} />}
           </QueryContent>
           {patient.lastSessionAt && <LatestTrend patientId={patient.id} />}
-          {!hasTwoColumns && profileCard}
+          {!isProfileInFirstColumn && profileCard}
         </Column>
       </Grid>
     </>

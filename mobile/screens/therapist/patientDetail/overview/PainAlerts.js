@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import Banner from '../../../../components/Banner';
 import NoteDialog from '../../../../components/NoteDialog';
+import QueryContent from '../../../../components/QueryContent';
 import {
   useAcknowledgePainAlert,
   useOpenPainAlerts,
@@ -42,9 +43,10 @@ const PainAlert = ({alert}) => {
   );
 };
 
-const PainAlerts = ({patientId}) => {
-  const {data: alerts = []} = useOpenPainAlerts(patientId);
-  return alerts.map(alert => <PainAlert key={alert.id} alert={alert} />);
-};
+const PainAlerts = ({patientId}) => (
+  <QueryContent queries={[useOpenPainAlerts(patientId)]} skeletonRowCount={1}>
+    {alerts => alerts.map(alert => <PainAlert key={alert.id} alert={alert} />)}
+  </QueryContent>
+);
 
 export default PainAlerts;

@@ -1,0 +1,71 @@
+import {getDraftNames} from './draftNames';
+import {createPatientEraser} from './patientEraser';
+import {createQueryCache} from './queryCache';
+import {getPatientKey, queryKeys} from './queryKeys';
+import {createFakeStorage} from '../../testing/fakeServices';
+import {openAccountStore} from '../storage/stores';
+
+// The query client's garbage collection timers would keep Jest running.
+jest.useFakeTimers();
+
+const createDevice = () => {
+  const storage = createFakeStorage();
+  const cacheStore = openAccountStore(storage, 'maya', 'cache');
+  const draftStore = openAccountStore(storage, 'maya', 'drafts');
+  const {queryClient, persister} = createQueryCache(cacheStore);
+  const sharing = {removeSharedFiles: jest.fn()};
+  return {
+    ...createPatientEraser({queryClient, cacheStore, draftStore, sharing}),
+    storage,
+    sharing,
+    storeDraft: patientId =>
+      draftStore.writeValue(getDraftNames(patientId).plan, {patientId}),
+    storeQuery: (queryKey, data = {}) => {
+      queryClient.setQueryData(queryKey, data);
+      return persister.persistQueryByKey(queryKey, queryClient);
+    },
+  };
+};
+
+it('removes the queries, lists and drafts that hold the patient', async () => {
+  const device = createDevice();
+  await device.storeQuery(getPatientKey('rosa'));
+  await device.storeQuery(getPatientKey('rosa', 'assessments'));
+  await device.storeQuery([...queryKeys.patientLists, 'mine'], {
+    pages: [{results: [{id: 'rosa'}]}],
+  });
+  await device.storeDraft('rosa');
+
+  await device.erasePatient('rosa');
+
+  expect(await device.storage.getAllKeys()).toEqual([]);
+});
+
+it('removes the last shared file', async () => {
+  const device = createDevice();
+
+  await device.erasePatient('rosa');
+
+  expect(device.sharing.removeSharedFiles).toHaveBeenCalled();
+});
+
+it('keeps a patient who still exists', async () => {
+  const device = createDevice();
+  await device.storeQuery(getPatientKey('henrik'));
+  await device.storeDraft('henrik');
+  const expectedKeys = await device.storage.getAllKeys();
+  await device.storeQuery(getPatientKey('rosa'));
+
+  await device.eraseDeletedPatients(async () => ['henrik']);
+
+  expect(await device.storage.getAllKeys()).toEqual(expectedKeys);
+});
+
+it('finds a deleted patient of whom only a draft is left', async () => {
+  const device = createDevice();
+  await device.storeDraft('rosa');
+
+  await device.eraseDeletedPatients(async () => []);
+
+  expect(await device.storage.getAllKeys()).toEqual([]);
+});
