@@ -9,6 +9,7 @@ const COMMANDS = {
   api: 'poetry -C backend run uvicorn config.asgi:application --port 8000 --reload --lifespan off --log-level warning',
   celery:
     'poetry -C backend run celery --app config --quiet worker --beat --pool solo --loglevel warning',
+  headset: 'vite dev/headset --port 5174 --strictPort --logLevel warn',
   metro: 'npm run --silent start --workspace mobile -- --no-interactive',
   preview: 'vite dev/preview --port 5173 --strictPort --logLevel warn',
 };
@@ -18,6 +19,7 @@ const printAddressesAndLogins = () => {
     readFileSync(new URL('accounts.json', import.meta.url)),
   );
   console.log('App preview  http://localhost:5173');
+  console.log('Headset      http://localhost:5174 (emulated)');
   console.log('API          http://localhost:8000');
   console.table(accounts.therapists, [
     'email',

@@ -14,13 +14,21 @@ import {
   startPython,
 } from '../../dev/backend.mjs';
 
-const VITE_ARGUMENTS = [
-  'dev/preview',
+const HEADSET_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/e2e/headset');
+
+const listViteArguments = (root, outputDirectory) => [
+  root,
   '--logLevel',
   'error',
   '--outDir',
-  path.join(ROOT_DIRECTORY, 'build/e2e/preview'),
+  outputDirectory,
 ];
+
+const PREVIEW_ARGUMENTS = listViteArguments(
+  'dev/preview',
+  path.join(ROOT_DIRECTORY, 'build/e2e/preview'),
+);
+const HEADSET_ARGUMENTS = listViteArguments('headset', HEADSET_BUILD_DIRECTORY);
 
 const replacePath = (url, pathname) =>
   Object.assign(new URL(url), {pathname}).href;
@@ -53,16 +61,19 @@ const startServers = async () => {
       process.env.TEST_REDIS_DATABASE,
     ),
     EMAIL_URL: `smtp://127.0.0.1:${mailPort}`,
+    HEADSET_BUILD_DIRECTORY,
     PREVIEW_API_URL: `http://127.0.0.1:${apiPort}`,
     PREVIEW_URL: `http://127.0.0.1:${previewPort}`,
   });
 
   const viteOptions = {cwd: ROOT_DIRECTORY, stdio: 'inherit'};
-  execFileSync(
-    'vite',
-    ['build', ...VITE_ARGUMENTS, '--emptyOutDir'],
-    viteOptions,
-  );
+  for (const viteArguments of [PREVIEW_ARGUMENTS, HEADSET_ARGUMENTS]) {
+    execFileSync(
+      'vite',
+      ['build', ...viteArguments, '--emptyOutDir'],
+      viteOptions,
+    );
+  }
   prepareDatabase();
   const mailServer = await startMailServer(mailPort);
   const children = [
@@ -87,7 +98,7 @@ const startServers = async () => {
       'vite',
       [
         'preview',
-        ...VITE_ARGUMENTS,
+        ...PREVIEW_ARGUMENTS,
         '--host=127.0.0.1',
         `--port=${previewPort}`,
       ],

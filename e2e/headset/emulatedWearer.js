@@ -1,0 +1,161 @@
+/**
+ * Runs in the page, after iwer and before the client. It installs an emulated
+ * headset, and sees the scene through the hook of the three.js developer tools.
+ */
+(() => {
+  const LAP_POSITION = {x: 0, y: -0.75, z: -0.05};
+  const CARRY_DURATION_MS = 1000;
+  const CIRCLE_STEP_COUNT = 8;
+
+  const device = new window.IWER.XRDevice(window.IWER.metaQuest3);
+  device.installRuntime({forceInstall: true});
+  device.primaryInputMode = 'hand';
+  const inputs = [device.hands, device.controllers].flatMap(Object.values);
+  inputs.forEach(({position}) =>
+    position.set(...Object.values(LAP_POSITION)).add(device.position),
+  );
+
+  let scene;
+  let renderer;
+  window.__THREE_DEVTOOLS__ = new EventTarget();
+  window.__THREE_DEVTOOLS__.addEventListener('observe', ({detail}) => {
+    scene = detail.isScene ? detail : scene;
+    renderer = detail.isWebGLRenderer ? detail : renderer;
+  });
+
+  const waitForFrame = () =>
+    new Promise(resolve => device.activeSession.requestAnimationFrame(resolve));
+
+  const waitUntil = async isDone => {
+    while (!isDone()) {
+      await waitForFrame();
+    }
+  };
+
+  const listVisibleObjects = name => {
+    const objects = [];
+    scene.traverseVisible(
+      object => object.name === name && objects.push(object),
+    );
+    return objects;
+  };
+
+  const waitForObject = async name => {
+    await waitUntil(() => listVisibleObjects(name).length > 0);
+    await waitForFrame();
+    return listVisibleObjects(name)[0];
+  };
+
+  const getPosition = object =>
+    object.getWorldPosition(object.position.clone());
+
+  const getFingertipPosition = side =>
+    getPosition(
+      scene.getObjectByName(`${side}Hand`).getObjectByName('index-finger-tip'),
+    );
+
+  const getInput = side =>
+    (device.primaryInputMode === 'hand' ? device.hands : device.controllers)[
+      side
+    ];
+
+  const moveFingertip = (side, destination) => {
+    const {position} = getInput(side);
+    position.set(
+      ...getFingertipPosition(side).negate().add(destination).add(position),
+    );
+    return waitForFrame();
+  };
+
+  /** Aims the right hand at the object `name` with `aimInput`, until selecting it has removed it. */
+  const selectObject = async (name, aimInput) => {
+    const object = await waitForObject(name);
+    await aimInput(getPosition(object));
+    await waitUntil(() => !listVisibleObjects(name).includes(object));
+    await moveFingertip('right', LAP_POSITION);
+  };
+
+  const aimRay = ({x, y}) => {
+    getInput('right').position.set(x, y, 0).add(device.position);
+    return waitForFrame();
+  };
+
+  window.wearer = {
+    device,
+    countObjects: name => listVisibleObjects(name).length,
+    getFingertipPosition: side => ({...getFingertipPosition(side)}),
+    moveFingertip,
+
+    countDrawCalls: async () => {
+      device.stereoEnabled = true;
+      await waitForFrame();
+      return renderer.info.render.calls;
+    },
+
+    touchObject: name =>
+      selectObject(name, position => moveFingertip('right', position)),
+
+    pointAtObject: name => selectObject(name, aimRay),
+
+    clickObject: name =>
+      selectObject(name, async position => {
+        await aimRay(position);
+        device.controllers.right.updateButtonValue('trigger', 1);
+        await waitForFrame();
+        device.controllers.right.updateButtonValue('trigger', 0);
+      }),
+
+    drawCircle: async (side, radius) => {
+      for (let step = 0; step < CIRCLE_STEP_COUNT; step += 1) {
+        const angle = (2 * Math.PI * step) / CIRCLE_STEP_COUNT;
+        await moveFingertip(side, {
+          x: radius * Math.cos(angle),
+          y: radius * Math.sin(angle) - 0.15,
+          z: -0.45,
+        });
+      }
+      await moveFingertip(side, LAP_POSITION);
+    },
+
+    /** Carries the object to its target along the two equal sides of a right triangle. */
+    carryObjectAroundCorner: async side => {
+      const object = await waitForObject('object');
+      const center = getPosition(object);
+      const start = center.clone().setX(center.x + 0.002);
+      const end = getPosition(await waitForObject('target'));
+      const half = end.clone().sub(start).divideScalar(2);
+      const corner = start.clone().add(half).add({x: -half.y, y: half.x, z: 0});
+
+      await moveFingertip(side, start);
+      await waitUntil(() => !getPosition(object).equals(center));
+      for (const [from, to] of [
+        [start, corner],
+        [corner, end],
+      ]) {
+        const startMs = performance.now();
+        for (let share = 0; share < 1;) {
+          share = Math.min(
+            1,
+            (2 * (performance.now() - startMs)) / CARRY_DURATION_MS,
+          );
+          await moveFingertip(side, from.clone().lerp(to, share));
+        }
+      }
+      await waitUntil(
+        () => !getPosition(listVisibleObjects('target')[0]).equals(end),
+      );
+      await moveFingertip(side, LAP_POSITION);
+    },
+
+    pinchFingers: side => device.hands[side].updatePinchValue(1),
+
+    pickUpControllers: () => {
+      device.primaryInputMode = 'controller';
+    },
+
+    hideHands: () => {
+      device.hands.left.connected = false;
+      device.hands.right.connected = false;
+    },
+  };
+})();

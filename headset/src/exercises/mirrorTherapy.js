@@ -1,0 +1,117 @@
+import {createPacedSet, getPacedPosition, mirrorTherapy} from 'exercise-core';
+import {MathUtils} from 'three';
+
+import {createFingerMovementDetector} from './fingerMovement';
+import {createMirrorGuide} from './mirrorGuide';
+import {OPPOSITE_SIDES} from '../flow/exercises';
+
+/**
+ * Follow paced hand movements while the stronger hand's reflection replaces the
+ * affected hand. A repetition counts if the fingers moved during it.
+ */
+export const createMirrorTherapy = context => {
+  const {player, hands, workingHands, t, showPrompt, playFeedback} = context;
+  const {level, durationSec, neglectSide} = player.job;
+  const parameters = mirrorTherapy.getLevelParameters(level);
+  const [hand] = workingHands;
+  const reflection = hands[OPPOSITE_SIDES[hand.side]];
+  const detector = createFingerMovementDetector(hand.model.bones);
+  const guide = createMirrorGuide({
+    ...context,
+    anchorSide: neglectSide,
+    maxRepetitionCount: parameters.repetitionsPerSet,
+  });
+  // The running phase or rest, in milliseconds since the start of the set.
+  const step = {startMs: 0, endMs: 0, fromExtent: 0, toExtent: 0};
+  let setIndex = 0;
+  let set;
+  let setStartMs;
+  let repetitionIndex;
+  let confirmedCount;
+  let onStepEnd;
+
+  const startRest = endMs => {
+    Object.assign(step, {endMs, fromExtent: 0, toExtent: 0});
+    onStepEnd = startSet;
+    showPrompt({text: t('exercises.mirror-therapy.rest')});
+  };
+
+  const endSet = () => {
+    setIndex += 1;
+    startRest(set.durationMs + parameters.restMs);
+    player.recordResult({pacedCount: set.repetitionCount, confirmedCount});
+  };
+
+  const endRepetition = () => {
+    if (detector.hasMoved) {
+      confirmedCount += 1;
+      guide.markRepetition(repetitionIndex);
+      playFeedback('success', hand);
+    }
+    detector.reset();
+    repetitionIndex += 1;
+  };
+
+  const startPhase = () => {
+    const position = getPacedPosition(set, step.endMs);
+    const {phase, phaseEndMs} = position;
+    if (position.repetitionIndex > repetitionIndex) {
+      endRepetition();
+    }
+    if (repetitionIndex === set.repetitionCount) {
+      endSet();
+      return;
+    }
+    Object.assign(step, {
+      startMs: step.endMs,
+      endMs: phaseEndMs,
+      fromExtent: position.extent,
+      toExtent: getPacedPosition(set, phaseEndMs).extent,
+    });
+    showPrompt({
+      text: t([`paced.movements.${set.movement}.${phase}`, `paced.${phase}`]),
+    });
+  };
+
+  const startSet = () => {
+    setStartMs = player.getActiveMs();
+    const remainingMs = durationSec * 1000 - setStartMs;
+    set = createPacedSet(parameters, {setIndex, remainingMs});
+    repetitionIndex = 0;
+    confirmedCount = 0;
+    Object.assign(step, {startMs: 0, endMs: 0});
+    detector.reset();
+    guide.showSet(set);
+    if (set.repetitionCount === 0) {
+      startRest(Infinity);
+    } else {
+      onStepEnd = startPhase;
+      startPhase();
+    }
+  };
+
+  startSet();
+
+  return {
+    update: () => {
+      reflection.model.mirrorModel(hand.model);
+      // The hidden hand must not press anything through its reflection.
+      reflection.isTracked = false;
+      if (hand.isTracked) {
+        detector.recordPose();
+      }
+      const elapsedMs = player.getActiveMs() - setStartMs;
+      if (elapsedMs >= step.endMs) {
+        onStepEnd();
+      }
+      const progress = MathUtils.smoothstep(
+        elapsedMs,
+        step.startMs,
+        step.endMs,
+      );
+      guide.showExtent(
+        MathUtils.lerp(step.fromExtent, step.toExtent, progress),
+      );
+    },
+  };
+};

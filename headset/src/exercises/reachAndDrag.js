@@ -1,0 +1,165 @@
+import {isInsideCircle, reachAndDrag} from 'exercise-core';
+import {Vector3} from 'three';
+
+import {createBurst, drawBoard} from './board';
+import {createCarry} from './carry';
+import {getReachScene} from '../../../mobile/exercises/motor/reach/reachScenes';
+import {fillCircle, strokeCircle} from '../panels/drawing';
+import {createPanel} from '../panels/panel';
+import {drawPicture} from '../pictures';
+import {METERS_PER_DP, RENDER_ORDER, colors, tones} from '../theme';
+
+const DISC_SIZE_DP = 240;
+const PICK_UP_DISTANCE_M = 0.1;
+const DROP_DISTANCE_M = 0.2;
+const NEXT_TRIAL_DELAY_MS = 800;
+// A hand that reaches through the board stays visible.
+const BOARD_OPACITY = 0.85;
+
+const createDisc = (board, name, renderOrder) => {
+  const size = DISC_SIZE_DP;
+  const {mesh, redraw} = createPanel({width: size, height: size, renderOrder});
+  mesh.name = name;
+  board.group.add(mesh);
+  return {
+    drawDisc: ({picture, outlineColor, dash}) =>
+      redraw(context => {
+        const circle = {x: size / 2, y: size / 2, diameter: size};
+        fillCircle(context, {...circle, color: colors.surface});
+        strokeCircle(context, {
+          ...circle,
+          width: 12,
+          color: outlineColor,
+          dash,
+        });
+        drawPicture(context, picture, {...circle, size: size * 0.62});
+      }),
+    placeDisc: circle => {
+      mesh.position.set(circle.x, circle.y, 0);
+      mesh.scale.setScalar(circle.diameter / size);
+    },
+  };
+};
+
+/** Carry an object to its target, on a board that fits the measured reach. */
+export const createReachAndDrag = ({
+  player,
+  board,
+  reachPlane,
+  workingHands,
+  random,
+  t,
+  showPrompt,
+  playFeedback,
+}) => {
+  const {level, affectedSide, neglectSide} = player.job;
+  const {area} = board;
+  const scene = getReachScene(player.getState().roundIndex);
+  const {tone} = scene;
+  board.place({
+    ...reachPlane,
+    width: reachPlane.width / METERS_PER_DP,
+    height: reachPlane.height / METERS_PER_DP,
+  });
+  const background = createPanel(area);
+  background.redraw(context => {
+    context.globalAlpha = BOARD_OPACITY;
+    drawBoard(context, {area, tone, anchorSide: neglectSide});
+  });
+  board.group.add(background.mesh);
+  const targetDisc = createDisc(board, 'target', RENDER_ORDER.target);
+  const objectDisc = createDisc(board, 'object', RENDER_ORDER.item);
+  const burst = createBurst(board);
+  const point = new Vector3();
+  const delay = {remainingMs: 0};
+  let trial;
+  let carry;
+  let hand = workingHands[0];
+
+  const renderGrip = () =>
+    objectDisc.drawDisc({
+      picture: scene.object,
+      outlineColor: carry.isHeld ? colors.accent : colors.primary,
+    });
+
+  const startTrial = () => {
+    trial = reachAndDrag.createTrial({level, random, area, affectedSide});
+    carry = createCarry(trial);
+    targetDisc.placeDisc(trial.target);
+    objectDisc.placeDisc(trial.object);
+    renderGrip();
+  };
+
+  const completeTrial = () => {
+    delay.remainingMs = NEXT_TRIAL_DELAY_MS;
+    objectDisc.placeDisc({...trial.target, diameter: trial.object.diameter});
+    burst.showBurst(trial.target);
+    playFeedback('success', hand);
+    player.recordResult({level, strokes: carry.strokes});
+  };
+
+  /** Sets `point` under the fingertip, and returns whether that is within `distance` of the board. */
+  const locateHand = (candidate, distance) => {
+    board.projectPosition(candidate.tip, point);
+    const isInRange = candidate.isTracked && point.z <= distance;
+    point.z = 0;
+    return isInRange;
+  };
+
+  const findHandOnObject = () => {
+    for (let index = 0; index < workingHands.length; index += 1) {
+      hand = workingHands[index];
+      if (
+        locateHand(hand, PICK_UP_DISTANCE_M) &&
+        isInsideCircle(point, carry.object)
+      ) {
+        return true;
+      }
+    }
+    return false;
+  };
+
+  const followHand = deltaMs => {
+    const wasHeld = carry.isHeld;
+    if (wasHeld ? locateHand(hand, DROP_DISTANCE_M) : findHandOnObject()) {
+      carry.moveHand(point, deltaMs);
+      objectDisc.placeDisc(carry.object);
+    } else {
+      carry.dropObject();
+    }
+    if (carry.isHeld !== wasHeld && !carry.isPlaced) {
+      renderGrip();
+    }
+  };
+
+  targetDisc.drawDisc({
+    picture: scene.target,
+    outlineColor: tones[tone].solid,
+    dash: [24, 20.77],
+  });
+  showPrompt({text: t(`motor.reachAndDrag.prompts.${scene.name}`)});
+  startTrial();
+
+  return {
+    update: deltaMs => {
+      burst.update(deltaMs);
+      if (delay.remainingMs > 0) {
+        delay.remainingMs -= deltaMs;
+        if (delay.remainingMs <= 0) {
+          startTrial();
+          player.offerRest();
+        }
+      } else if (carry.isPlaced) {
+        completeTrial();
+      } else {
+        followHand(deltaMs);
+      }
+    },
+    pause: () => {
+      if (carry.isHeld) {
+        carry.dropObject();
+        renderGrip();
+      }
+    },
+  };
+};

@@ -1,0 +1,33 @@
+/**
+ * Selects the target that a pointer rests on. `progress` runs from 0 to 1. A
+ * target is selected once, until the pointer leaves it and comes back.
+ */
+export const createDwell = () => {
+  const dwell = {target: null, progress: 0, isArmed: false};
+  let isSuppressed = false;
+
+  /** Returns whether `target` is selected in this frame. */
+  dwell.advance = (target, deltaMs, holdMs) => {
+    if (target !== dwell.target || isSuppressed) {
+      dwell.target = target;
+      dwell.progress = 0;
+      dwell.isArmed = target !== null && !isSuppressed;
+      isSuppressed = false;
+    } else if (dwell.isArmed) {
+      dwell.progress += deltaMs / holdMs;
+    }
+    if (dwell.progress < 1) {
+      return false;
+    }
+    dwell.progress = 0;
+    dwell.isArmed = false;
+    return true;
+  };
+
+  /** Ignores the next frame's target, which appeared under a pointer that did not move. */
+  dwell.suppressTarget = () => {
+    isSuppressed = true;
+  };
+
+  return dwell;
+};

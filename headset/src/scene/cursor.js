@@ -1,0 +1,65 @@
+import {
+  CircleGeometry,
+  CylinderGeometry,
+  Group,
+  RingGeometry,
+  Vector3,
+} from 'three';
+
+import {createShape} from './shapes';
+import {RENDER_ORDER, colors} from '../theme';
+
+const RING_SEGMENT_COUNT = 48;
+const INDICES_PER_SEGMENT = 6;
+const UP = new Vector3(0, 1, 0);
+
+/** A dot with a ring that fills during a dwell, and a beam from a distant hand. */
+export const createCursor = stage => {
+  const createPart = (geometry, color, opacity) =>
+    createShape(geometry, {color, opacity, renderOrder: RENDER_ORDER.cursor});
+  const ring = createPart(
+    new RingGeometry(
+      0.013,
+      0.019,
+      RING_SEGMENT_COUNT,
+      1,
+      Math.PI / 2,
+      -2 * Math.PI,
+    ),
+    colors.accent,
+  );
+  const marker = new Group().add(
+    ring,
+    createPart(new RingGeometry(0.004, 0.006, 24), colors.surface),
+    createPart(new CircleGeometry(0.004, 24), colors.text),
+  );
+  const beam = createPart(
+    new CylinderGeometry(0.0012, 0.0006, 1, 8, 1, true).translate(0, 0.5, 0),
+    colors.primary,
+    0.45,
+  );
+  const direction = new Vector3();
+  stage.add(marker, beam);
+
+  return {
+    show: (position, dwell, beamOrigin) => {
+      marker.visible = true;
+      marker.position.copy(position);
+      ring.geometry.setDrawRange(
+        0,
+        Math.floor(dwell.progress * RING_SEGMENT_COUNT) * INDICES_PER_SEGMENT,
+      );
+      beam.visible = beamOrigin !== null;
+      if (beam.visible) {
+        direction.subVectors(position, beamOrigin);
+        beam.position.copy(beamOrigin);
+        beam.scale.y = direction.length();
+        beam.quaternion.setFromUnitVectors(UP, direction.normalize());
+      }
+    },
+    hide: () => {
+      marker.visible = false;
+      beam.visible = false;
+    },
+  };
+};

@@ -1,0 +1,117 @@
+import leftHandUrl from '@webxr-input-profiles/assets/dist/profiles/generic-hand/left.glb?url';
+import rightHandUrl from '@webxr-input-profiles/assets/dist/profiles/generic-hand/right.glb?url';
+import {Euler, MathUtils, MeshLambertMaterial, Quaternion} from 'three';
+import {GLTFLoader} from 'three/addons/loaders/GLTFLoader.js';
+import {clone} from 'three/addons/utils/SkeletonUtils.js';
+
+import {HAND_SHAPES, JOINT_NAMES} from './handShapes';
+
+export const loadHandScenes = async () => {
+  const loader = new GLTFLoader();
+  const [left, right] = await Promise.all(
+    [leftHandUrl, rightHandUrl].map(url => loader.loadAsync(url)),
+  );
+  return {left: left.scene, right: right.scene};
+};
+
+/** Returns the rotation of each joint in the end position of `shape`. */
+const listRotations = (shape, side) =>
+  JOINT_NAMES.map(name => {
+    const {flexion = 0, deviation = 0} = shape[name] ?? {};
+    return new Quaternion().setFromEuler(
+      new Euler(
+        MathUtils.degToRad(-flexion),
+        MathUtils.degToRad(side === 'right' ? deviation : -deviation),
+      ),
+    );
+  });
+
+/** The file's bones are siblings, so their hierarchy is derived from the flat hand. */
+const linkBones = bones =>
+  bones.slice(1).map((bone, index) => {
+    const parent = bone.name.endsWith('metacarpal') ? bones[0] : bones[index];
+    const inverse = parent.quaternion.clone().invert();
+    return {
+      bone,
+      parent,
+      offset: bone.position
+        .clone()
+        .sub(parent.position)
+        .applyQuaternion(inverse),
+      rotation: inverse.multiply(bone.quaternion),
+    };
+  });
+
+/** Returns a hand mesh that follows tracked joints, a shape or another model. */
+export const createHandModel = (handScenes, side, color) => {
+  const object = clone(handScenes[side]);
+  const mesh = object.getObjectByProperty('type', 'SkinnedMesh');
+  mesh.material = new MeshLambertMaterial({color});
+  // The bones move while the mesh's bounds stay at the origin.
+  mesh.frustumCulled = false;
+
+  const bones = JOINT_NAMES.map(name => object.getObjectByName(name));
+  const [wrist] = bones;
+  const wristInGripSpace = wrist.clone();
+  const links = linkBones(bones);
+  const rotationsByShape = new Map(
+    Object.values(HAND_SHAPES).map(shape => [
+      shape,
+      listRotations(shape, side),
+    ]),
+  );
+  const rotation = new Quaternion();
+
+  const transformBone = (bone, source, matrix) => {
+    bone.position.copy(source.position).applyMatrix4(matrix);
+    bone.quaternion.setFromRotationMatrix(matrix).multiply(source.quaternion);
+  };
+
+  return {
+    object,
+    bones,
+    indexTip: object.getObjectByName('index-finger-tip'),
+
+    copyJoints: (joints, matrix) => {
+      for (let index = 0; index < bones.length; index += 1) {
+        transformBone(bones[index], joints[JOINT_NAMES[index]], matrix);
+      }
+    },
+
+    placeWrist: gripMatrix =>
+      transformBone(wrist, wristInGripSpace, gripMatrix),
+
+    /** Bends the hand from its placed wrist. `extent` runs from 0 (flat) to 1. */
+    applyShape: (shape, extent) => {
+      const rotations = rotationsByShape.get(shape);
+      wrist.quaternion.multiply(
+        rotation.identity().slerp(rotations[0], extent),
+      );
+      for (let index = 0; index < links.length; index += 1) {
+        const link = links[index];
+        link.bone.position
+          .copy(link.offset)
+          .applyQuaternion(link.parent.quaternion)
+          .add(link.parent.position);
+        link.bone.quaternion
+          .multiplyQuaternions(link.parent.quaternion, link.rotation)
+          .multiply(rotation.identity().slerp(rotations[index + 1], extent));
+      }
+    },
+
+    /** Takes the pose of the opposite hand's `model`, reflected in the plane x = 0. */
+    mirrorModel: model => {
+      object.visible = model.object.visible;
+      for (let index = 0; index < bones.length; index += 1) {
+        const {position, quaternion} = model.bones[index];
+        bones[index].position.set(-position.x, position.y, position.z);
+        bones[index].quaternion.set(
+          quaternion.x,
+          -quaternion.y,
+          -quaternion.z,
+          quaternion.w,
+        );
+      }
+    },
+  };
+};
