@@ -125,6 +125,15 @@ async def test_archiving_closes_the_socket(patient_socket, patient, therapist_cl
     assert await receive_output(patient_socket) == UNAUTHENTICATED_CLOSE
 
 
+async def test_deletion_closes_the_socket(patient_socket, patient, patient_client, therapist_client):
+    await call_in_thread(patient_client.post, "/me/deletion-request")
+    await receive_output(patient_socket)
+
+    await call_in_thread(therapist_client.delete, f"/patients/{patient.pk}")
+
+    assert await receive_output(patient_socket) == UNAUTHENTICATED_CLOSE
+
+
 async def test_deactivation_closes_the_socket(therapist_socket, therapist, admin, admin_client):
     await call_in_thread(
         admin_client.post, f"/therapists/{therapist.id}/deactivate", {"successorId": admin.id}
