@@ -49,6 +49,7 @@ export default defineConfig(({mode}) => ({
   // The proxy keeps the preview on one origin, so the server needs no CORS.
   server: {
     proxy: {
+      '/headset/': API_URL,
       '/api/': {
         target: API_URL,
         ws: true,

@@ -30,7 +30,7 @@ const TabBar = ({state, descriptors, navigation}) => {
               role="tab"
               aria-label={title}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => navigation.navigate(route.name, route.params)}
               style={styles.tab}>
               <View
                 style={[

@@ -69,7 +69,11 @@ export const createFakeServices = (routes = {}) => ({
     cancelReminders: jest.fn(async () => {}),
   },
   secureStorage: createFakeStorage(),
-  sharing: {shareText: jest.fn(), shareFile: jest.fn()},
+  sharing: {
+    shareText: jest.fn(),
+    shareFile: jest.fn(),
+    removeSharedFiles: jest.fn(),
+  },
   speech: {speak: jest.fn(async () => {}), stop: jest.fn(async () => {})},
   storage: createFakeStorage(),
   DateTimePicker: () => null,

@@ -2,8 +2,6 @@ import {createObservable} from './observable';
 import {openDeviceStore} from './stores';
 
 const DEFAULT_PREFERENCES = {
-  // null follows the account's language, or the system's before sign-in.
-  language: null,
   textScale: 1,
   colorScheme: 'system',
   isPinRequired: true,
