@@ -163,6 +163,12 @@ describe('pictureNaming.computeMetrics', () => {
     ).toBe(25);
   });
 
+  it('gives no credit for "almost" after a cue', () => {
+    const result = buildResult({rating: 'almost', cueCount: 1});
+
+    expect(computeResultMetrics(pictureNaming, [result]).score).toBe(0);
+  });
+
   it('averages the cues over all pictures', () => {
     expect(computeResultMetrics(pictureNaming, results).meanCueCount).toBe(
       1.25,

@@ -134,6 +134,7 @@ it.each(LEVELS)('fills the choices of level %i for every word', level => {
 it.each([
   ['palm-tree', 'deciduous-tree'],
   ['house', 'door'],
+  ['light-bulb', 'pear'],
   ['birthday-cake', 'candle'],
 ])(
   'never offers %s for %s, because the word fits both',

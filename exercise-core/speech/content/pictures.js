@@ -86,13 +86,16 @@ export const CATEGORY_GROUPS = [
 ];
 
 /**
- * For a picture, the others that its word also fits in some language, because
- * they are a kind of it or visibly contain it. They are never its distractors.
+ * For a picture, the others that its word also fits in some language: they are
+ * a kind of it, contain it, or show another sense ("Birne" is a pear and a
+ * light bulb). They are never its distractors.
  */
 export const OVERLAPPING_PICTURES = {
   automobile: ['ambulance', 'bus'],
-  bell: ['alarm-clock'],
+  balloon: ['parachute'],
+  bell: ['alarm-clock', 'church'],
   bread: ['hamburger', 'pretzel'],
+  bucket: ['game-die'],
   candle: ['birthday-cake'],
   carrot: ['snowman-without-snow'],
   'cheese-wedge': ['hamburger', 'pizza'],
@@ -103,9 +106,15 @@ export const OVERLAPPING_PICTURES = {
   fire: ['birthday-cake', 'candle', 'fire-extinguisher', 'rocket', 'volcano'],
   fish: ['dolphin'],
   house: ['castle', 'church'],
+  pear: ['light-bulb'],
+  ring: ['alarm-clock', 'bell', 'telephone'],
+  rose: ['flamingo', 'pig', 'tulip'],
   scarf: ['snowman-without-snow'],
+  ship: ['rocket'],
   'snow-capped-mountain': ['volcano'],
+  'soft-ice-cream': ['snowflake', 'snowman-without-snow'],
   star: ['compass', 'snowflake', 'sun'],
+  tomato: ['hamburger', 'pizza'],
   window: ['ambulance', 'automobile', 'bus', 'castle', 'church', 'house'],
-  'womans-hat': ['snowman-without-snow'],
+  'womans-hat': ['crown', 'snowman-without-snow'],
 };
