@@ -22,6 +22,8 @@ def enrol_patient(api):
     credentials = api.send_request("POST", "/auth/invite", {"code": patient["inviteCode"], "pin": "1234"})
     return SimpleNamespace(
         therapist_email=email,
+        therapist_access_token=access_token,
+        patient_id=patient["id"],
         access_token=credentials["accessToken"],
         plan_item=SimpleNamespace(**plan["items"][0]),
     )
