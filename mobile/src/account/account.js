@@ -48,7 +48,7 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     }
   };
 
-  /** Clears the tokens and the cache. Queued uploads and drafts stay. */
+  /** Clears the tokens, the cache and exported files. Queued uploads and drafts stay. */
   const disconnect = async (signOutCode = null) => {
     const {user, connection} = getState();
     if (!connection) {
@@ -63,6 +63,9 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
       'cache',
     ).removeAllValues();
     await applyRefusal(user.id, signOutCode);
+    if (user.role === 'therapist') {
+      await services.sharing.removeSharedFiles();
+    }
   };
 
   const storeCredentials = () => {

@@ -81,6 +81,16 @@ it.each([
   expect(await openStore(area).listValues()).toEqual(expected);
 });
 
+it("removes a therapist's exported files at sign-out", async () => {
+  const sharing = {removeSharedFiles: jest.fn()};
+  const account = await startApp({...createFakeServices(), sharing});
+  await account.signIn({user: {id: 'therapist-1', role: 'therapist'}});
+
+  await account.signOut();
+
+  expect(sharing.removeSharedFiles).toHaveBeenCalled();
+});
+
 it('signs in again by PIN after sign-out', async () => {
   const {account} = await signInPatient({'POST /auth/pin': grantCredentials});
   await account.signOut();

@@ -19,25 +19,35 @@ const STALE_KEYS_BY_EVENT_TYPE = {
   'headsetJob.changed': HEADSET_KEYS,
 };
 
-/** Refetches what `events` made stale, however many events there are. */
-export const invalidateForEvents = (queryClient, events) => {
-  const staleKeys = events.flatMap(
-    event => STALE_KEYS_BY_EVENT_TYPE[event.type] ?? [],
-  );
+const invalidateStaleQueries = (queryClient, events) => {
   const patientIds = new Set(
     events
       .filter(event => event.type === 'patient.changed')
       .map(event => event.id),
   );
-  if (patientIds.size === 1) {
-    invalidatePatient(queryClient, ...patientIds);
-  } else if (patientIds.size > 1) {
-    // One call for each patient would refetch the lists as many times.
-    staleKeys.push(...ALL_PATIENTS_KEYS);
+  const staleKeys = new Set([
+    ...events.flatMap(event => STALE_KEYS_BY_EVENT_TYPE[event.type] ?? []),
+    // invalidatePatient for each of several would refetch the lists as often.
+    ...(patientIds.size > 1 ? ALL_PATIENTS_KEYS : []),
+  ]);
+  return Promise.all([
+    patientIds.size === 1 && invalidatePatient(queryClient, ...patientIds),
+    ...[...staleKeys].map(queryKey =>
+      queryClient.invalidateQueries({queryKey}),
+    ),
+  ]);
+};
+
+/** Refetches what `events` made stale, however many events there are. */
+export const invalidateForEvents = async (queryClient, events) => {
+  const firstFetchCount = queryClient.isFetching({
+    predicate: query => query.state.data === undefined,
+  });
+  await invalidateStaleQueries(queryClient, events);
+  // A query's first fetch is not restarted, so its response may predate `events`.
+  if (firstFetchCount > 0) {
+    await invalidateStaleQueries(queryClient, events);
   }
-  new Set(staleKeys).forEach(queryKey =>
-    queryClient.invalidateQueries({queryKey}),
-  );
 };
 
 /** Keeps the cache up to date, and returns the function that stops doing so. */

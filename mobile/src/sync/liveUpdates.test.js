@@ -73,3 +73,17 @@ it('refetches everything but the catalogue after a reconnect', () => {
 it('ignores an event type of a newer server', () => {
   expect(listRefetchedKeys([{type: 'room.changed', id: '1'}])).toEqual([]);
 });
+
+it('refetches a query whose first response predates the event', async () => {
+  const queryClient = createQueryClient();
+  const queryKey = queryKeys.patientLists;
+  const queryFn = jest
+    .fn()
+    .mockResolvedValueOnce('no alert')
+    .mockResolvedValue('pain alert');
+  new QueryObserver(queryClient, {queryKey, queryFn}).subscribe(() => {});
+
+  await invalidateForEvents(queryClient, [buildPatientEvent(1)]);
+
+  expect(queryClient.getQueryData(queryKey)).toBe('pain alert');
+});
