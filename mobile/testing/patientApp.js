@@ -58,6 +58,8 @@ export const renderPatientApp = async ({
     },
   });
 
+  // The fake server sends no live events.
+  global.WebSocket = jest.fn(() => ({close: jest.fn()}));
   render(<App services={services} />);
   await screen.findByText('Hello, Rosa');
   await advanceTime(1000);

@@ -13,7 +13,8 @@ import {usePlayer} from '../../../src/hooks/usePlayer';
 /** Plays an `assignment`. `onFinish` receives {durationSec, metrics, isPainful}. */
 const TaskView = ({assignment, onCheckpoint, onFinish}) => {
   const {profile, planItem, level, durationSec} = assignment;
-  const {rules, Component} = EXERCISES[planItem.exerciseId];
+  const {rules, Component, keepsStateOnRotation} =
+    EXERCISES[planItem.exerciseId];
   const player = usePlayer({rules, durationSec, onCheckpoint, onFinish});
   const [area, onAreaLayout] = useLayoutSize();
   const {phase} = player;
@@ -39,9 +40,9 @@ const TaskView = ({assignment, onCheckpoint, onFinish}) => {
             style={styles.area}>
             {phase === 'countdown' && <Countdown onEnd={player.resume} />}
             {phase !== 'countdown' && area && (
-              // Rotation starts a new trial that fits the new area. The tally stays.
+              // By default, rotation starts a new trial that fits the new area. The tally stays.
               <Component
-                key={area.width}
+                key={keepsStateOnRotation ? undefined : area.width}
                 level={level}
                 profile={profile}
                 area={area}
