@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {ACTION_ICONS, getMainAction} from './actions';
 import Badge from '../../../components/Badge';
@@ -6,9 +7,10 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import HeadsetTile from '../../../components/HeadsetTile';
 import IconButton from '../../../components/IconButton';
-import {Row} from '../../../components/layout';
+import {Column, Row} from '../../../components/layout';
 import ListRow from '../../../components/ListRow';
 import {useFormat} from '../../../src/locales/useFormat';
+import {useTheme} from '../../../src/theme';
 import {
   AVAILABILITY_TONES,
   getAvailability,
@@ -39,6 +41,8 @@ const LocationBadge = ({lentToName}) => {
 const HeadsetCard = ({headset, isAdmin, onAction}) => {
   const {t} = useTranslation();
   const {formatShortDate, formatTime} = useFormat();
+  const {isWide, isCramped} = useTheme();
+  const Footer = isWide ? Row : Column;
   const {label, status, lastSeen, lentToName} = headset;
   const availability = getAvailability(headset);
   const tone = AVAILABILITY_TONES[availability];
@@ -62,30 +66,34 @@ const HeadsetCard = ({headset, isAdmin, onAction}) => {
   return (
     <Card role="group" aria-label={label}>
       <ListRow
-        leading={<HeadsetTile tone={tone} size={52} />}
+        leading={!isCramped && <HeadsetTile tone={tone} size={52} />}
         title={label}
         titleVariant="heading"
         subtitle={subtitle}
         trailing={menuButton}
       />
-      <Row gap={6} wrap>
-        <Badge
-          tone={tone}
-          icon={AVAILABILITY_ICONS[availability]}
-          label={t(`headsets.availability.${availability}`)}
-        />
-        {status !== 'revoked' && <LocationBadge lentToName={lentToName} />}
-      </Row>
-      {mainAction && (
-        <Button
-          variant="tonal"
-          icon={ACTION_ICONS[mainAction]}
-          label={t(`headsets.actions.${mainAction}.label`)}
-          onPress={() => onAction(mainAction, headset)}
-        />
-      )}
+      <Footer>
+        <Row gap={6} wrap style={isWide && styles.fill}>
+          <Badge
+            tone={tone}
+            icon={AVAILABILITY_ICONS[availability]}
+            label={t(`headsets.availability.${availability}`)}
+          />
+          {status !== 'revoked' && <LocationBadge lentToName={lentToName} />}
+        </Row>
+        {mainAction && (
+          <Button
+            variant="tonal"
+            icon={ACTION_ICONS[mainAction]}
+            label={t(`headsets.actions.${mainAction}.label`)}
+            onPress={() => onAction(mainAction, headset)}
+          />
+        )}
+      </Footer>
     </Card>
   );
 };
+
+const styles = StyleSheet.create({fill: {flex: 1}});
 
 export default HeadsetCard;

@@ -82,7 +82,7 @@ const PairingDialog = ({headset, onClose}) => {
     );
   }
   return (
-    <Dialog title={label} isDismissable={false} onClose={onClose}>
+    <Dialog title={label} onClose={onClose}>
       <StaleDataBanner query={headsetQuery} />
       <PairingSteps
         pairingCode={pairingCode}
