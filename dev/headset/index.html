@@ -15,6 +15,7 @@
         color: var(--surface);
         font-size: 14px;
         text-align: center;
+        opacity: 0.85;
         pointer-events: none;
       }
     </style>

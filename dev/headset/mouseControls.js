@@ -4,6 +4,7 @@ import {Euler, Quaternion, Vector3} from 'three';
 const FINGERTIP_DISTANCE_M = 0.505;
 // iwer positions a hand by its ray's origin. This leads from there to the right index fingertip.
 const FINGERTIP_OFFSET_M = {x: -0.034, y: 0.064, z: -0.033};
+const FIELD_OF_VIEW_RAD = 1.35;
 const TURN_STEP_RAD = 0.08;
 const TURNS = {
   ArrowLeft: {pitch: 0, yaw: 1},
@@ -19,6 +20,7 @@ export const attachMouseControls = device => {
   let side = 'right';
   // With the eyes in one point, the picture and the pointer share a perspective.
   device.ipd = 0;
+  device.fovy = FIELD_OF_VIEW_RAD;
 
   const updateDevice = () => {
     const scale = (2 * Math.tan(device.fovy / 2)) / innerHeight;

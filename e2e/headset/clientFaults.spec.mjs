@@ -5,6 +5,7 @@ import {
   expect,
   expectInScene,
   getClientUrl,
+  putOnHeadset,
   sendJob,
   stopTask,
   test,
@@ -77,7 +78,26 @@ test('losing the hands pauses the exercise', async ({
   await acceptJob(headsetPage);
   await waitForTask(headsetPage);
 
-  await callWearer(headsetPage, 'hideHands');
+  await callWearer(headsetPage, 'hideHand', 'left');
+  await callWearer(headsetPage, 'hideHand', 'right');
 
   await expectInScene(headsetPage, 'Where is your hand?');
+});
+
+test('a one-handed wearer who leaves virtual reality keeps the result', async ({
+  headsetPage,
+  therapist,
+  patient,
+}) => {
+  await callWearer(headsetPage, 'hideHand', 'left');
+  const headset = await putOnHeadset(headsetPage, therapist);
+  const job = await sendJob({therapist, patient, headset}, SCANNING_ITEM);
+  await acceptJob(headsetPage);
+  await waitForTask(headsetPage);
+  await callWearer(headsetPage, 'touchObject', 'target');
+
+  await callWearer(headsetPage, 'endSession');
+
+  const {result} = await waitForJob(therapist, job, 'done');
+  expect(result.metrics.repetitionCount).toBe(1);
 });

@@ -153,9 +153,10 @@
       device.primaryInputMode = 'controller';
     },
 
-    hideHands: () => {
-      device.hands.left.connected = false;
-      device.hands.right.connected = false;
+    hideHand: side => {
+      device.hands[side].connected = false;
     },
+
+    endSession: () => device.activeSession.end(),
   };
 })();

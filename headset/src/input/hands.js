@@ -48,9 +48,11 @@ export const createHands = ({xr, stage, handScenes}) => {
     ray.addEventListener('connected', ({data: source}) => {
       getHand(source).slot = {...spaces, source};
     });
-    ray.addEventListener('disconnected', ({data: source}) => {
-      if (getHand(source).slot?.source === source) {
-        getHand(source).slot = null;
+    // At the end of a session, an unused slot gets this event too, without a source.
+    ray.addEventListener('disconnected', () => {
+      const hand = [left, right].find(({slot}) => slot?.ray === ray);
+      if (hand) {
+        hand.slot = null;
       }
     });
     ray.addEventListener('selectstart', ({data: source}) => {
