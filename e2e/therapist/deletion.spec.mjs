@@ -6,6 +6,7 @@ import {expect, test} from '../support/fixtures.mjs';
 const confirmDeletion = async page => {
   await tapButton(page, /Deletion requested/);
   await tapButton(page, 'Continue to deletion');
+  await page.getByRole('switch', {name: 'cannot be undone'}).tap();
   await tapButton(page, 'Delete permanently');
 };
 

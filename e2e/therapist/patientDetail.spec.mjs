@@ -2,11 +2,10 @@ import {
   getGroup,
   getPastInstant,
   reportPain,
-  selectTab,
   submitAssessment,
 } from './steps.mjs';
 import {createColleague, publishPlan, recordSession} from '../support/api.mjs';
-import {getButton, openPatient, tapButton} from '../support/app.mjs';
+import {getButton, openPatient, openTab, tapButton} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 
 test('the overview charts the chosen metric and marks a level change', async ({
@@ -53,7 +52,7 @@ test('progress charts tablet and headset sessions separately', async ({
   });
   await openPatient(page, therapist, patient);
 
-  await selectTab(page, 'Progress');
+  await openTab(page, 'Progress');
 
   await expect(getGroup(page, 'Score')).toContainText(
     /Tablet.*so far: 80.*Headset.*so far: 45/,
@@ -74,7 +73,7 @@ test('progress shows assessments over time with their notes', async ({
   await submitAssessment(therapist, patient, {speech: 3});
   await openPatient(page, therapist, patient);
 
-  await selectTab(page, 'Progress');
+  await openTab(page, 'Progress');
 
   await expect(page.getByLabel(/^Speech: From 0 on .* to 3 on/)).toBeVisible();
   await expect(getGroup(page, 'Speech')).toContainText('Nods only');
@@ -95,7 +94,7 @@ test('a session opens with its supervisor, values and note', async ({
   });
   await openPatient(page, therapist, patient);
 
-  await selectTab(page, 'Sessions');
+  await openTab(page, 'Sessions');
   await tapButton(page, /Read aloud/);
 
   const dialog = page.getByRole('dialog');
@@ -119,7 +118,7 @@ test('history says who changed what in the plan', async ({
   await publishPlan(colleague, patient, [{level: 5}]);
   await openPatient(page, therapist, patient);
 
-  await selectTab(page, 'History');
+  await openTab(page, 'History');
 
   await expect(getGroup(page, 'Plan, version 2')).toContainText(
     /Tom Achebe.*Tap the targets: level 3 to 5/,
@@ -140,7 +139,7 @@ test('an acknowledged pain alert moves to the history with its note', async ({
   await tapButton(page, 'Acknowledge');
 
   await expect(getButton(page, /Pain 8 of 10/)).toBeHidden();
-  await selectTab(page, 'History');
+  await openTab(page, 'History');
   await expect(getGroup(page, 'Pain alert acknowledged')).toContainText(
     'Phoned her',
   );

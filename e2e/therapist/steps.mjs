@@ -15,8 +15,6 @@ export const getGroup = (scope, name) =>
 export const selectRadio = (scope, name) =>
   scope.getByRole('radio', {name, exact: true}).tap();
 
-export const selectTab = (page, name) => page.getByRole('tab', {name}).tap();
-
 export const tapDialogButton = (page, name) =>
   tapButton(page.getByRole('dialog'), name);
 

@@ -16,7 +16,9 @@ const listQueryPatientIds = query =>
 export const createPatientEraser = ({
   queryClient,
   cacheStore,
+  checkpointStore,
   draftStore,
+  queue,
   sharing,
 }) => {
   const removeStoredQueries = async patientId => {
@@ -28,6 +30,17 @@ export const createPatientEraser = ({
     );
   };
 
+  const removeUnsentRecords = async patientId => {
+    const checkpoints = await checkpointStore.listValues();
+    await checkpointStore.removeValues(
+      checkpoints
+        .filter(checkpoint => checkpoint.patientId === patientId)
+        .map(checkpoint => checkpoint.id),
+    );
+    await draftStore.removeValues(Object.values(getDraftNames(patientId)));
+    await queue.removePatientEntries(patientId);
+  };
+
   const erasePatient = async patientId => {
     const patientFilter = {queryKey: getPatientKey(patientId)};
     const listFilter = {queryKey: queryKeys.patientLists};
@@ -37,7 +50,7 @@ export const createPatientEraser = ({
 
     // Storage comes first, because a query without data restores itself from it.
     await removeStoredQueries(patientId);
-    await draftStore.removeValues(Object.values(getDraftNames(patientId)));
+    await removeUnsentRecords(patientId);
     await sharing.removeSharedFiles();
 
     queryClient.removeQueries({...listFilter, type: 'inactive'});
@@ -52,13 +65,23 @@ export const createPatientEraser = ({
     ]);
   };
 
+  const readStoredPatientIds = async () => {
+    await queue.loadEntries();
+    const unsentRecords = [
+      ...(await checkpointStore.listValues()),
+      ...(await draftStore.listValues()),
+      ...queue.getState().map(entry => entry.body),
+    ];
+    return new Set([
+      ...(await cacheStore.listValues()).flatMap(listQueryPatientIds),
+      ...unsentRecords.map(record => record.patientId),
+    ]);
+  };
+
   /** Erases each stored patient whom `listExistingIds()` omits, and resolves to their count. */
   const eraseDeletedPatients = async listExistingIds => {
     // The device is read before the server, so a patient who is added meanwhile is kept.
-    const storedIds = new Set([
-      ...(await cacheStore.listValues()).flatMap(listQueryPatientIds),
-      ...(await draftStore.listValues()).map(draft => draft.patientId),
-    ]);
+    const storedIds = await readStoredPatientIds();
     const existingIds = new Set(await listExistingIds());
     const deletedIds = [...storedIds].filter(id => id && !existingIds.has(id));
     for (const patientId of deletedIds) {

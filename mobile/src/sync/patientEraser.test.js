@@ -2,6 +2,7 @@ import {getDraftNames} from './draftNames';
 import {createPatientEraser} from './patientEraser';
 import {createQueryCache} from './queryCache';
 import {getPatientKey, queryKeys} from './queryKeys';
+import {createUploadQueue} from './uploadQueue';
 import {createFakeStorage} from '../../testing/fakeServices';
 import {openAccountStore} from '../storage/stores';
 
@@ -12,10 +13,23 @@ const createDevice = () => {
   const storage = createFakeStorage();
   const cacheStore = openAccountStore(storage, 'maya', 'cache');
   const draftStore = openAccountStore(storage, 'maya', 'drafts');
+  const checkpointStore = openAccountStore(storage, 'maya', 'checkpoints');
+  const queue = createUploadQueue({
+    store: openAccountStore(storage, 'maya', 'uploads'),
+  });
   const {queryClient, persister} = createQueryCache(cacheStore);
   const sharing = {removeSharedFiles: jest.fn()};
   return {
-    ...createPatientEraser({queryClient, cacheStore, draftStore, sharing}),
+    ...createPatientEraser({
+      queryClient,
+      cacheStore,
+      checkpointStore,
+      draftStore,
+      queue,
+      sharing,
+    }),
+    checkpointStore,
+    queue,
     storage,
     sharing,
     storeDraft: patientId =>
@@ -64,6 +78,22 @@ it('keeps a patient who still exists', async () => {
 it('finds a deleted patient of whom only a draft is left', async () => {
   const device = createDevice();
   await device.storeDraft('rosa');
+
+  await device.eraseDeletedPatients(async () => []);
+
+  expect(await device.storage.getAllKeys()).toEqual([]);
+});
+
+it('removes the unsent supervised sessions of a deleted patient', async () => {
+  const device = createDevice();
+  await device.checkpointStore.writeValue('interrupted', {
+    id: 'interrupted',
+    patientId: 'rosa',
+  });
+  await device.queue.enqueueUpload('session', {
+    id: 'queued',
+    patientId: 'rosa',
+  });
 
   await device.eraseDeletedPatients(async () => []);
 

@@ -29,7 +29,9 @@ const PatientPage = ({patient, onBack}) => {
 
   const renderActions = position =>
     position === layout?.actionPosition &&
-    patient.status !== 'archived' && <MainActions patient={patient} />;
+    patient.status !== 'archived' && (
+      <MainActions patient={patient} isFullWidth={position !== 'header'} />
+    );
   const subtitle = t('patientDetail.subtitle', {
     age: moment().year() - patient.birthYear,
     side: t(`patientDetail.sides.${patient.affectedSide}`),

@@ -7,26 +7,28 @@ import {Row} from '../../../../components/layout';
 import StartSessionButton from '../../supervised/StartSessionButton';
 
 /** The two buttons share a row while both labels fit on one line. */
-const MainActions = ({patient}) => {
+const MainActions = ({patient, isFullWidth}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const actionStyle = isFullWidth && styles.stretched;
+
   return (
-    <Row gap={8} wrap>
+    <Row gap={8} wrap={isFullWidth}>
       <Button
         variant="tonal"
         label={t('assessment.title')}
         onPress={() =>
           navigation.navigate('Assessment', {patientId: patient.id})
         }
-        style={styles.action}
+        style={actionStyle}
       />
-      <View style={styles.action}>
+      <View style={actionStyle}>
         <StartSessionButton patient={patient} />
       </View>
     </Row>
   );
 };
 
-const styles = StyleSheet.create({action: {flexGrow: 1, maxWidth: '100%'}});
+const styles = StyleSheet.create({stretched: {flexGrow: 1, maxWidth: '100%'}});
 
 export default MainActions;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import Banner from '../../../../components/Banner';
 import Button from '../../../../components/Button';
-import ConfirmDialog from '../../../../components/ConfirmDialog';
 import Dialog from '../../../../components/Dialog';
 import ErrorBanner from '../../../../components/ErrorBanner';
+import SwitchField from '../../../../components/fields/SwitchField';
 import {Column} from '../../../../components/layout';
 import {useToast} from '../../../../src/context/ToastContext';
 import {useDeletePatient} from '../../../../src/hooks/patientDeletion';
@@ -44,14 +44,48 @@ const ReportOfferDialog = ({patient, onContinue, onClose}) => {
   );
 };
 
-/** The patient's request. Confirming it offers the progress report first. */
-const DeletionRequest = ({patient}) => {
+/** The switch keeps a double tap in the previous dialog from deleting. */
+const DeletionDialog = ({patient, onClose}) => {
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
   const showToast = useToast();
   const deletion = useDeletePatient(patient.id, () =>
     showToast(t('records.deletion.withdrawn')),
   );
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  return (
+    <Dialog
+      title={t('records.deletion.confirmTitle', {name: patient.displayName})}
+      message={t('records.deletion.confirmMessage')}
+      onClose={onClose}>
+      <SwitchField
+        label={t('records.deletion.understood')}
+        value={isConfirmed}
+        onChange={setIsConfirmed}
+      />
+      <ErrorBanner error={deletion.error} />
+      <Column gap={8}>
+        <Button
+          variant="danger"
+          label={t('records.deletion.confirm')}
+          disabled={!isConfirmed}
+          isLoading={deletion.isPending}
+          onPress={() => deletion.mutate()}
+        />
+        <Button
+          variant="outline"
+          label={t('common.cancel')}
+          onPress={onClose}
+        />
+      </Column>
+    </Dialog>
+  );
+};
+
+/** The patient's request. Confirming it offers the progress report first. */
+const DeletionRequest = ({patient}) => {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
 
@@ -75,17 +109,7 @@ const DeletionRequest = ({patient}) => {
         />
       )}
       {dialogName === 'confirmation' && (
-        <ConfirmDialog
-          title={t('records.deletion.confirmTitle', {
-            name: patient.displayName,
-          })}
-          message={t('records.deletion.confirmMessage')}
-          confirmLabel={t('records.deletion.confirm')}
-          isDestructive
-          mutation={deletion}
-          onConfirm={deletion.mutate}
-          onClose={closeDialog}
-        />
+        <DeletionDialog patient={patient} onClose={closeDialog} />
       )}
     </>
   );

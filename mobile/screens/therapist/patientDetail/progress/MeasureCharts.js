@@ -5,12 +5,16 @@ import Badge from '../../../../components/Badge';
 import {Column, Row} from '../../../../components/layout';
 import LineChart from '../../../../components/LineChart';
 import {useFormat} from '../../../../src/locales/useFormat';
+import {useTheme} from '../../../../src/theme';
 import {buildDeviceSeries} from '../../../../src/therapy/deviceSeries';
 import DeviceBadge from '../DeviceBadge';
+
+const CHART_HEIGHT_DP = 160;
 
 const SeriesChart = ({measure, series: {points, levelChanges}}) => {
   const {t} = useTranslation();
   const {formatShortDate} = useFormat();
+  const {textScale} = useTheme();
   const {formatValue, range, target} = measure;
   const [first, last] = [points[0], points.at(-1)];
 
@@ -40,6 +44,7 @@ const SeriesChart = ({measure, series: {points, levelChanges}}) => {
         description={`${measure.label}: ${sentence}`}
         formatValue={formatValue}
         range={range}
+        height={CHART_HEIGHT_DP * textScale}
         reference={
           target && {
             y: target,
