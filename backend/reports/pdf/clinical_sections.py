@@ -35,7 +35,10 @@ def build_patient_section(report: ProgressReport, translator: Translator) -> lis
         build_paragraph(patient.user.display_name, styles.TITLE),
         build_paragraph(period),
         Spacer(0, 10),
-        build_panel({translator.get_text(key): value for key, value in details.items()}),
+        build_panel(
+            {translator.get_text(key): value for key, value in details.items()},
+            column_weights=[17, 26, 15, 16, 26],
+        ),
         *(build_panel({translator.get_text(key): text}) for key, text in optional_texts.items() if text),
     ]
 

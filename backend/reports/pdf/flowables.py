@@ -38,7 +38,11 @@ def build_table(header: list[str], rows: list[list[str]], column_weights: list[i
     )
 
 
-def build_panel(values_by_label: dict[str, str], value_style: ParagraphStyle = styles.BODY) -> Table:
+def build_panel(
+    values_by_label: dict[str, str],
+    value_style: ParagraphStyle = styles.BODY,
+    column_weights: list[int] | None = None,
+) -> Table:
     """Return a tinted row of values, each below its label."""
     cells = [
         [build_paragraph(label, styles.LABEL), build_paragraph(value, value_style)]
@@ -46,7 +50,7 @@ def build_panel(values_by_label: dict[str, str], value_style: ParagraphStyle = s
     ]
     return Table(
         [cells],
-        colWidths=_compute_column_widths([1] * len(cells)),
+        colWidths=_compute_column_widths(column_weights or [1] * len(cells)),
         style=[
             TABLE_FONT,
             ("VALIGN", (0, 0), (-1, -1), "TOP"),

@@ -28,9 +28,7 @@ REGULAR_FONT = TTFont(REGULAR_FONT_NAME, FONT_DIRECTORY / f"{REGULAR_FONT_NAME}.
 registerFont(REGULAR_FONT)
 registerFont(TTFont(BOLD_FONT_NAME, FONT_DIRECTORY / f"{BOLD_FONT_NAME}.ttf"))
 
-BODY = ParagraphStyle(
-    "body", fontName=REGULAR_FONT_NAME, fontSize=9, leading=13, textColor=TEXT_COLOR, embeddedHyphenation=True
-)
+BODY = ParagraphStyle("body", fontName=REGULAR_FONT_NAME, fontSize=9, leading=13, textColor=TEXT_COLOR)
 LABEL = ParagraphStyle("label", BODY, fontSize=7.5, leading=11, textColor=SECONDARY_TEXT_COLOR)
 NOTE = ParagraphStyle("note", LABEL, spaceAfter=5)
 INTRODUCTION = ParagraphStyle("introduction", BODY, spaceAfter=5)
