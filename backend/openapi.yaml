@@ -195,6 +195,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/password/code:
+    post:
+      operationId: requestPasswordCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/pin:
     post:
       operationId: signInWithPin
@@ -247,6 +269,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /clinic:
+    patch:
+      operationId: updateClinic
+      tags:
+      - clinic
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClinicUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clinic'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /exercises:
     get:
       operationId: listExercises
@@ -260,6 +307,462 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ExercisePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headset-jobs:
+    post:
+      operationId: createHeadsetJob
+      tags:
+      - headset-jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewJobRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadsetJob'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadsetJob'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headset-jobs/{job_id}:
+    get:
+      operationId: getHeadsetJob
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headset-jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadsetJob'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateHeadsetJob
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headset-jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedJobTransitionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadsetJob'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headset-jobs/{job_id}/acknowledge:
+    post:
+      operationId: acknowledgeHeadsetResult
+      description: Removes a result that becomes no session from the pending jobs.
+        Saving a session does so too.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headset-jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadsetJob'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headset-jobs/next:
+    get:
+      operationId: startNextHeadsetJob
+      tags:
+      - headset-jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnonymousJob'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headset-jobs/pending:
+    get:
+      operationId: listPendingHeadsetJobs
+      description: Lists the jobs that the caller sent and that are open or have an
+        unrated result.
+      parameters:
+      - in: query
+        name: exerciseId
+        schema:
+          enum:
+          - target-tapping
+          - path-tracing
+          - reach-and-drag
+          - table-slides
+          - mirror-therapy
+          - seated-marching
+          - knee-extension
+          - sit-to-stand
+          - visual-scanning
+          - go-no-go
+          - memory-cards
+          - sequence-recall
+          - read-aloud
+          - picture-naming
+          - word-picture-matching
+          type: string
+          x-spec-enum-id: caa8a8346b7b3ed3
+          minLength: 1
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - headset-jobs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadsetJobPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headsets:
+    get:
+      operationId: listHeadsets
+      description: Lists headsets by label, with revoked ones last.
+      parameters:
+      - in: query
+        name: availableTo
+        schema:
+          type: string
+          format: uuid
+        description: Only headsets that this patient may use.
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      tags:
+      - headsets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadsetPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createHeadset
+      tags:
+      - headsets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HeadsetLabelRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Headset'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headsets/{headset_id}:
+    get:
+      operationId: getHeadset
+      parameters:
+      - in: path
+        name: headset_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headsets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Headset'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: renameHeadset
+      parameters:
+      - in: path
+        name: headset_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headsets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHeadsetLabelRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Headset'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headsets/{headset_id}/lend:
+    post:
+      operationId: lendHeadset
+      parameters:
+      - in: path
+        name: headset_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headsets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoanRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Headset'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headsets/{headset_id}/pairing-code:
+    post:
+      operationId: renewPairingCode
+      parameters:
+      - in: path
+        name: headset_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headsets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Headset'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headsets/{headset_id}/return:
+    post:
+      operationId: returnHeadset
+      parameters:
+      - in: path
+        name: headset_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headsets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Headset'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headsets/{headset_id}/revoke:
+    post:
+      operationId: revokeHeadset
+      parameters:
+      - in: path
+        name: headset_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - headsets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Headset'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /headsets/pair:
+    post:
+      operationId: pairHeadset
+      tags:
+      - headsets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PairingCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pairing'
           description: ''
         4XX:
           description: The request was refused.
@@ -329,6 +832,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/deletion-request:
+    post:
+      operationId: requestDeletion
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientProfile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: withdrawDeletionRequest
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientProfile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/therapy:
     get:
       operationId: getTherapyRecord
@@ -343,6 +885,43 @@ paths:
               schema:
                 $ref: '#/components/schemas/TherapyRecord'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media/{video_path}:
+    get:
+      operationId: getVideo
+      description: Return an exercise's video. Supports Range, If-Range and If-None-Match.
+      parameters:
+      - in: path
+        name: video_path
+        schema:
+          type: string
+        required: true
+      tags:
+      - media
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            video/mp4:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            video/mp4:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '304':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -595,6 +1174,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deletePatient
+      parameters:
+      - in: path
+        name: patient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /patients/{patient_id}/archive:
     post:
       operationId: archivePatient
@@ -681,6 +1282,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /patients/{patient_id}/report.pdf:
+    get:
+      operationId: getProgressReport
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Included. Defaults to today.
+      - in: path
+        name: patient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: Defaults to the start of the record.
+      - in: query
+        name: utcOffsetMinutes
+        schema:
+          type: integer
+          maximum: 840
+          minimum: -840
+          default: 0
+        description: The reader's offset, which decides the date of an assessment.
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /patients/{patient_id}/restore:
     post:
       operationId: restorePatient
@@ -708,6 +1357,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /patients/{patient_id}/sessions.csv:
+    get:
+      operationId: exportSessions
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Included. Defaults to today.
+      - in: path
+        name: patient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: Defaults to the start of the record.
+      - in: query
+        name: utcOffsetMinutes
+        schema:
+          type: integer
+          maximum: 840
+          minimum: -840
+          default: 0
+        description: The reader's offset, which decides the date of an assessment.
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /patients/counts:
     get:
       operationId: countPatients
@@ -721,6 +1418,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PatientCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients/ids:
+    get:
+      operationId: listPatientIds
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientIds'
           description: ''
         4XX:
           description: The request was refused.
@@ -1037,6 +1754,174 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /therapists:
+    get:
+      operationId: listTherapists
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      tags:
+      - therapists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TherapistPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: inviteTherapist
+      tags:
+      - therapists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTherapistRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Therapist'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /therapists/{therapist_id}:
+    patch:
+      operationId: updateTherapist
+      parameters:
+      - in: path
+        name: therapist_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - therapists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTherapistUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Therapist'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /therapists/{therapist_id}/deactivate:
+    post:
+      operationId: deactivateTherapist
+      parameters:
+      - in: path
+        name: therapist_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - therapists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeactivationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Therapist'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /therapists/{therapist_id}/reactivate:
+    post:
+      operationId: reactivateTherapist
+      parameters:
+      - in: path
+        name: therapist_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - therapists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Therapist'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /therapists/{therapist_id}/setup-code:
+    post:
+      operationId: resendSetupCode
+      parameters:
+      - in: path
+        name: therapist_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - therapists
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptanceRequest:
@@ -1058,6 +1943,100 @@ components:
           type: string
           default: ''
           maxLength: 500
+    AnonymousJob:
+      type: object
+      description: 'A job as its headset sees it: nothing identifies the patient.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        headsetId:
+          type: string
+          format: uuid
+        planItemId:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - queued
+          - running
+          - done
+          - failed
+          - cancelled
+          type: string
+          x-spec-enum-id: d0f8882160c32251
+        symbol:
+          enum:
+          - sunflower
+          - tropical-fish
+          - balloon
+          - tangerine
+          - butterfly
+          - maple-leaf
+          - key
+          - teapot
+          type: string
+          x-spec-enum-id: 764eb9d80c5c08aa
+        exerciseId:
+          type: string
+        level:
+          type: integer
+        durationSec:
+          type: integer
+        language:
+          enum:
+          - en
+          - de
+          - es
+          type: string
+          x-spec-enum-id: 523226417d162668
+        affectedSide:
+          enum:
+          - left
+          - right
+          - both
+          type: string
+          x-spec-enum-id: 80e0e21c60c13e05
+        neglectSide:
+          enum:
+          - left
+          - right
+          - null
+          type: string
+          x-spec-enum-id: 72912ca493034de1
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        result:
+          allOf:
+          - $ref: '#/components/schemas/JobResult'
+          nullable: true
+        failureCode:
+          enum:
+          - declined
+          - headset_error
+          - headset_revoked
+          - timeout
+          - null
+          type: string
+          x-spec-enum-id: 8bf172afbb7431c3
+          nullable: true
+      required:
+      - affectedSide
+      - createdAt
+      - durationSec
+      - exerciseId
+      - failureCode
+      - headsetId
+      - id
+      - language
+      - level
+      - neglectSide
+      - planItemId
+      - result
+      - state
+      - symbol
     Assessment:
       type: object
       properties:
@@ -1176,6 +2155,15 @@ components:
       - accessToken
       - refreshToken
       - user
+    DeactivationRequest:
+      type: object
+      properties:
+        successorId:
+          type: string
+          format: uuid
+          description: The active therapist who takes over the patients.
+      required:
+      - successorId
     EngineRun:
       type: object
       properties:
@@ -1292,6 +2280,9 @@ components:
           x-spec-enum-id: 1e1e00704d5826c1
         videoPath:
           type: string
+        leftVideoPath:
+          type: string
+          description: Replaces videoPath for a left affected side.
         devices:
           type: array
           items:
@@ -1334,6 +2325,7 @@ components:
       - id
       - isSelfScored
       - isStanding
+      - leftVideoPath
       - maxLevel
       - metrics
       - minLevel
@@ -1348,6 +2340,200 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Exercise'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    Headset:
+      type: object
+      description: A headset. Only therapists receive `lentToName`, and only admins
+        the pairing fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        clinicId:
+          type: string
+          format: uuid
+        label:
+          type: string
+        status:
+          enum:
+          - pairing
+          - paired
+          - revoked
+          type: string
+          x-spec-enum-id: 5a66a16b81d2cca2
+        lastSeen:
+          type: string
+          format: date-time
+          nullable: true
+        isOnline:
+          type: boolean
+        isBusy:
+          type: boolean
+        lentToId:
+          type: string
+          format: uuid
+          nullable: true
+        lentToName:
+          type: string
+          nullable: true
+        pairingCode:
+          type: string
+          nullable: true
+        pairingExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - clinicId
+      - id
+      - isBusy
+      - isOnline
+      - label
+      - lastSeen
+      - lentToId
+      - status
+    HeadsetJob:
+      type: object
+      description: A job. Only users receive the optional fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        headsetId:
+          type: string
+          format: uuid
+        planItemId:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - queued
+          - running
+          - done
+          - failed
+          - cancelled
+          type: string
+          x-spec-enum-id: d0f8882160c32251
+        symbol:
+          enum:
+          - sunflower
+          - tropical-fish
+          - balloon
+          - tangerine
+          - butterfly
+          - maple-leaf
+          - key
+          - teapot
+          type: string
+          x-spec-enum-id: 764eb9d80c5c08aa
+        exerciseId:
+          type: string
+        level:
+          type: integer
+        durationSec:
+          type: integer
+        language:
+          enum:
+          - en
+          - de
+          - es
+          type: string
+          x-spec-enum-id: 523226417d162668
+        affectedSide:
+          enum:
+          - left
+          - right
+          - both
+          type: string
+          x-spec-enum-id: 80e0e21c60c13e05
+        neglectSide:
+          enum:
+          - left
+          - right
+          - null
+          type: string
+          x-spec-enum-id: 72912ca493034de1
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        result:
+          allOf:
+          - $ref: '#/components/schemas/JobResult'
+          nullable: true
+        failureCode:
+          enum:
+          - declined
+          - headset_error
+          - headset_revoked
+          - timeout
+          - null
+          type: string
+          x-spec-enum-id: 8bf172afbb7431c3
+          nullable: true
+        patientId:
+          type: string
+          format: uuid
+        headsetLabel:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        ageSec:
+          type: integer
+          description: Seconds since createdAt, by the server's clock.
+      required:
+      - affectedSide
+      - createdAt
+      - durationSec
+      - exerciseId
+      - failureCode
+      - headsetId
+      - id
+      - language
+      - level
+      - neglectSide
+      - planItemId
+      - result
+      - state
+      - symbol
+    HeadsetJobPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HeadsetJob'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    HeadsetLabelRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - label
+    HeadsetPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Headset'
         next:
           type: string
           format: uri
@@ -1386,6 +2572,54 @@ components:
       required:
       - code
       - pin
+    JobResult:
+      type: object
+      properties:
+        durationSec:
+          type: integer
+          maximum: 86400
+          minimum: 0
+        metrics:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+            maximum: 1000000000.0
+            minimum: -1000000000.0
+        isPainful:
+          type: boolean
+          default: false
+      required:
+      - durationSec
+      - metrics
+    JobResultRequest:
+      type: object
+      properties:
+        durationSec:
+          type: integer
+          maximum: 86400
+          minimum: 0
+        metrics:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+            maximum: 1000000000.0
+            minimum: -1000000000.0
+        isPainful:
+          type: boolean
+          default: false
+      required:
+      - durationSec
+      - metrics
+    LoanRequest:
+      type: object
+      properties:
+        patientId:
+          type: string
+          format: uuid
+      required:
+      - patientId
     LoginRequest:
       type: object
       properties:
@@ -1431,6 +2665,31 @@ components:
         revokeDevices:
           type: boolean
           default: false
+    NewJobRequest:
+      type: object
+      description: '`durationSec` and `level` default to the plan item''s. Only a
+        therapist may vary `level`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        headsetId:
+          type: string
+          format: uuid
+        planItemId:
+          type: string
+          format: uuid
+        durationSec:
+          type: integer
+          maximum: 3600
+          minimum: 30
+        level:
+          type: integer
+          maximum: 10
+          minimum: 1
+      required:
+      - headsetId
+      - planItemId
     NewPainAlertRequest:
       type: object
       properties:
@@ -1633,6 +2892,10 @@ components:
           - headset
           type: string
           x-spec-enum-id: c2d85a6fb4cb273a
+        headsetId:
+          type: string
+          format: uuid
+          nullable: true
         startedAt:
           type: string
           format: date-time
@@ -1679,6 +2942,32 @@ components:
       - pain
       - planItemId
       - startedAt
+    NewTherapistRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - de
+          - es
+          type: string
+          x-spec-enum-id: 523226417d162668
+          default: en
+        isAdmin:
+          type: boolean
+          default: false
+      required:
+      - displayName
+      - email
     OwnPainAlert:
       type: object
       description: A pain alert as its patient sees it.
@@ -1734,6 +3023,10 @@ components:
           - headset
           type: string
           x-spec-enum-id: c2d85a6fb4cb273a
+        headsetId:
+          type: string
+          format: uuid
+          nullable: true
         supervised:
           type: boolean
         supervisedBy:
@@ -1765,6 +3058,7 @@ components:
       - durationSec
       - effort
       - exerciseId
+      - headsetId
       - id
       - level
       - localDate
@@ -1826,6 +3120,90 @@ components:
       required:
       - next
       - results
+    Pairing:
+      type: object
+      properties:
+        headsetToken:
+          type: string
+        label:
+          type: string
+        clinicName:
+          type: string
+      required:
+      - clinicName
+      - headsetToken
+      - label
+    PairingCodeRequest:
+      type: object
+      properties:
+        pairingCode:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - pairingCode
+    PasswordCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    PatchedClinicUpdateRequest:
+      type: object
+      properties:
+        phoneNumber:
+          oneOf:
+          - type: string
+            maxLength: 30
+            pattern: ^\+?[ (]*([0-9][ ()./-]*){2,}$
+          - type: string
+            maxLength: 0
+        emergencyNumber:
+          type: string
+          minLength: 1
+          maxLength: 30
+          pattern: ^\+?[ (]*([0-9][ ()./-]*){2,}$
+    PatchedHeadsetLabelRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+    PatchedJobTransitionRequest:
+      type: object
+      description: A user sends `cancelled`. A headset sends `running` as its heartbeat,
+        `done` or `failed`.
+      properties:
+        state:
+          enum:
+          - running
+          - done
+          - failed
+          - cancelled
+          type: string
+          x-spec-enum-id: 3343e5d8fe3c2bf3
+        result:
+          $ref: '#/components/schemas/JobResultRequest'
+        failureCode:
+          enum:
+          - declined
+          - headset_error
+          type: string
+          x-spec-enum-id: 132a56859b7dae97
+          default: headset_error
+        expectedState:
+          enum:
+          - queued
+          - running
+          type: string
+          x-spec-enum-id: 7cf6f26f9f1bd57f
+          default: queued
+          description: Cancelling a job in any other state gets 409.
     PatchedPatientUpdateRequest:
       type: object
       properties:
@@ -1886,6 +3264,11 @@ components:
         therapistId:
           type: string
           format: uuid
+    PatchedTherapistUpdateRequest:
+      type: object
+      properties:
+        isAdmin:
+          type: boolean
     PatchedUserUpdateRequest:
       type: object
       properties:
@@ -2048,6 +3431,18 @@ components:
       - archived
       - attention
       - mine
+    PatientIds:
+      type: object
+      description: Every patient of the clinic. A device erases its copy of any other
+        patient.
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - ids
     PatientPage:
       type: object
       properties:
@@ -2363,6 +3758,10 @@ components:
           - headset
           type: string
           x-spec-enum-id: c2d85a6fb4cb273a
+        headsetId:
+          type: string
+          format: uuid
+          nullable: true
         supervised:
           type: boolean
         supervisedBy:
@@ -2396,6 +3795,7 @@ components:
       - durationSec
       - effort
       - exerciseId
+      - headsetId
       - id
       - level
       - localDate
@@ -2414,6 +3814,48 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Session'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    Therapist:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+        isAdmin:
+          type: boolean
+        isActive:
+          type: boolean
+        hasPassword:
+          type: boolean
+          description: False until the therapist has used a set-up code.
+        patientCount:
+          type: integer
+          description: Assigned patients who are not archived.
+      required:
+      - displayName
+      - email
+      - hasPassword
+      - id
+      - isActive
+      - isAdmin
+      - patientCount
+    TherapistPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Therapist'
         next:
           type: string
           format: uri
