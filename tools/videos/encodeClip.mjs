@@ -4,6 +4,7 @@ import {pipeline} from 'node:stream/promises';
 
 import {Resvg} from '@resvg/resvg-js';
 
+import {ICON_FONT_PATH} from './icons.mjs';
 import {FRAME} from './shapes.mjs';
 
 const FRAME_RATE_HZ = 30;
@@ -23,7 +24,7 @@ const FFMPEG_OPTIONS = [
 const rasterizeFrame = markup =>
   new Resvg(
     `<svg xmlns="http://www.w3.org/2000/svg" width="${FRAME.width}" height="${FRAME.height}">${markup}</svg>`,
-    {font: {loadSystemFonts: false}},
+    {font: {loadSystemFonts: false, fontFiles: [ICON_FONT_PATH]}},
   ).render().pixels;
 
 function* generateFrames({durationMs, drawFrame}) {

@@ -89,9 +89,10 @@ export const sampleKeyframes = (keyframes, timeMs) => {
   const nextIndex = keyframes.findIndex(keyframe => keyframe.timeMs > timeMs);
   const {x, y, lift, timeMs: startMs} = keyframes[nextIndex - 1];
   const next = keyframes[nextIndex];
-  return interpolateFields(
-    {x, y, lift},
-    next,
-    computeSmoothstep(timeMs, startMs, next.timeMs),
-  );
+  // A stroke's points are dense and carry their own easing.
+  const share =
+    lift === 0 && next.lift === 0
+      ? (timeMs - startMs) / (next.timeMs - startMs)
+      : computeSmoothstep(timeMs, startMs, next.timeMs);
+  return interpolateFields({x, y, lift}, next, share);
 };

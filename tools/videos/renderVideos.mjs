@@ -3,17 +3,38 @@
  *
  * Usage: npm run render:videos -- [exercise id]...
  */
-import {stat} from 'node:fs/promises';
+import {readFile, stat} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
+
+import {drawTransformed} from 'exercise-core/paced/figure/svg.js';
 
 import {CLIPS} from './clips/index.mjs';
 import {encodeClip} from './encodeClip.mjs';
+import {FRAME} from './shapes.mjs';
 
-const OUTPUT_DIRECTORY = new URL(
-  '../../backend/media/videos/',
-  import.meta.url,
+const BACKEND_URL = new URL('../../backend/', import.meta.url);
+
+const mirrorClip = ({durationMs, drawFrame}) => ({
+  durationMs,
+  drawFrame: timeMs => [
+    drawTransformed({x: FRAME.width, scaleX: -1}, drawFrame(timeMs)),
+  ],
+});
+
+const writeVideo = async (clip, fileName) => {
+  const outputPath = fileURLToPath(
+    new URL(`media/videos/${fileName}`, BACKEND_URL),
+  );
+  await encodeClip(clip, outputPath);
+  const {size} = await stat(outputPath);
+  console.log(
+    `${fileName}: ${clip.durationMs / 1000} s, ${Math.round(size / 1000)} kB`,
+  );
+};
+
+const catalogue = JSON.parse(
+  await readFile(new URL('exercises/catalogue.json', BACKEND_URL), 'utf8'),
 );
-
 const requestedIds = process.argv.slice(2);
 const unknownId = requestedIds.find(id => !Object.hasOwn(CLIPS, id));
 if (unknownId !== undefined) {
@@ -22,11 +43,12 @@ if (unknownId !== undefined) {
   );
 }
 
-for (const id of requestedIds.length > 0 ? requestedIds : Object.keys(CLIPS)) {
-  const outputPath = fileURLToPath(new URL(`${id}.mp4`, OUTPUT_DIRECTORY));
-  await encodeClip(CLIPS[id], outputPath);
-  const {size} = await stat(outputPath);
-  console.log(
-    `${id}: ${CLIPS[id].durationMs / 1000} s, ${Math.round(size / 1000)} kB`,
-  );
+const exercises = catalogue.filter(
+  ({id}) => requestedIds.length === 0 || requestedIds.includes(id),
+);
+for (const {id, discipline} of exercises) {
+  await writeVideo(CLIPS[id], `${id}.mp4`);
+  if (discipline === 'motor') {
+    await writeVideo(mirrorClip(CLIPS[id]), `${id}-left.mp4`);
+  }
 }

@@ -29,18 +29,33 @@ export const drawBackground = () =>
   drawBox(FRAME, {fill: tones.primary.background});
 
 /** Draws the Fluent Emoji Flat picture `name` around `center`. */
-export const drawPicture = (name, center, size) =>
-  drawScaled(
+export const drawPicture = (name, center, size) => {
+  if (!(name in collection.icons)) {
+    throw new Error(`Fluent Emoji Flat has no picture named "${name}".`);
+  }
+  return drawScaled(
     {x: center.x - size / 2, y: center.y - size / 2},
     size / PICTURE_SIZE,
     [collection.icons[name].body],
   );
+};
+
+/** Draws `picture` on a white `circle` with an outline and a halo in `tone`. */
+export const drawTargetDisc = (picture, circle, tone) => [
+  drawCircle({...circle, radius: circle.radius + 12}, `${tone.solid}26`),
+  drawCircle(circle, colors.surface),
+  drawRing(circle, tone.solid, 5),
+  drawPicture(picture, circle, 1.2 * circle.radius),
+];
 
 export const drawCheckBadge = (center, radius) =>
   drawScaled(center, radius / 10, [
     drawCircle({radius: 10}, tones.success.foreground),
     drawStroke('M-4.4 0.4L-1.4 3.6L4.4 -3.4', colors.surface, 2),
   ]);
+
+export const drawCornerBadge = ({x, y, width, height}) =>
+  drawCheckBadge({x: x + width / 2 - 24, y: y - height / 2 + 24}, 16);
 
 /** Draws the ring that spreads from `circle`, `ageMs` after a hit. */
 export const drawBurst = (circle, ageMs) => {

@@ -13,10 +13,10 @@ import {colors, tones} from './theme.mjs';
 const SCREEN = {x: 480, y: 330, width: 800, height: 540};
 const BEZEL_WIDTH_PX = 20;
 const LOOP_FADE_DURATION_MS = 500;
-export const TASK_AREA = {x: 480, y: 354, width: 752, height: 452};
+const TASK_AREA = {x: 480, y: 354, width: 752, height: 452};
 
-/** Returns the keyframe of the hand beside the task at `timeMs`. */
-export const buildRestKeyframe = timeMs => ({x: 820, y: 570, lift: 1, timeMs});
+/** Returns the keyframe of the hand below the frame at `timeMs`. */
+export const buildRestKeyframe = timeMs => ({x: 820, y: 750, lift: 1, timeMs});
 
 /** Draws a tablet around `screen`, with the player's progress bar and pause button. */
 export const drawTablet = screen => {
@@ -50,21 +50,31 @@ export const drawTablet = screen => {
   ];
 };
 
-/** Draws the hills in `tone` that fill TASK_AREA. */
-export const drawLandscape = tone => [
-  drawBox(TASK_AREA, {fill: tone.background, radius: 24}),
-  drawPath(
-    'M104 480Q270 426 480 476T856 444V556q0 24 -24 24H128q-24 0 -24 -24Z',
-    `${tone.solid}1A`,
-  ),
-  drawPath(
-    'M104 535Q315 490 525 530T856 512V556q0 24 -24 24H128q-24 0 -24 -24Z',
-    `${tone.solid}24`,
-  ),
-];
+/** Draws soft hills in `tone` that fill `box`. */
+export const drawLandscape = (tone, box = TASK_AREA) => {
+  const {width, height} = box;
+  const left = box.x - width / 2;
+  const bottom = box.y + height / 2;
+  const radius = 24;
+  const drawHill = (heightShare, color) =>
+    drawPath(
+      [
+        `M${left} ${bottom - radius - height * heightShare}`,
+        `q${width / 4} ${-height / 10} ${width / 2} 0t${width / 2} ${-height / 16}`,
+        `V${bottom - radius}a${radius} ${radius} 0 0 1 ${-radius} ${radius}`,
+        `H${left + radius}a${radius} ${radius} 0 0 1 ${-radius} ${-radius}Z`,
+      ].join(''),
+      color,
+    );
+  return [
+    drawBox(box, {fill: tone.background, radius}),
+    drawHill(0.17, `${tone.solid}1A`),
+    drawHill(0.04, `${tone.solid}24`),
+  ];
+};
 
 /**
- * Returns a clip of a hand that follows `keyframes` over `drawScene(timeMs, hand)`.
+ * Returns a clip of a hand that follows `keyframes` over `drawScene(timeMs)`.
  * It loops: the hand starts and ends at rest, and the scene fades to its first state.
  */
 export const createHandClip = ({durationMs, keyframes, drawScene}) => {
@@ -74,7 +84,6 @@ export const createHandClip = ({durationMs, keyframes, drawScene}) => {
     buildRestKeyframe(durationMs),
   ];
   const drawFrame = timeMs => {
-    const hand = sampleKeyframes(path, timeMs);
     const fadeShare = computeSmoothstep(
       timeMs,
       durationMs - LOOP_FADE_DURATION_MS,
@@ -82,25 +91,19 @@ export const createHandClip = ({durationMs, keyframes, drawScene}) => {
     );
     return [
       drawBackground(),
-      ...drawScene(timeMs, hand),
+      ...drawScene(timeMs),
       fadeShare > 0
-        ? drawTranslucent(fadeShare, [
-            drawBackground(),
-            ...drawScene(0, path[0]),
-          ])
+        ? drawTranslucent(fadeShare, [drawBackground(), ...drawScene(0)])
         : '',
-      ...drawPointingHand(hand),
+      ...drawPointingHand(sampleKeyframes(path, timeMs)),
     ];
   };
   return {durationMs, drawFrame};
 };
 
-/** Returns a hand clip of a tablet that shows `drawTask(timeMs, hand)` in TASK_AREA. */
+/** Returns a hand clip of a tablet that shows `drawTask(timeMs)` in TASK_AREA. */
 export const createTabletClip = ({drawTask, ...timing}) =>
   createHandClip({
     ...timing,
-    drawScene: (timeMs, hand) => [
-      ...drawTablet(SCREEN),
-      ...drawTask(timeMs, hand),
-    ],
+    drawScene: timeMs => [...drawTablet(SCREEN), ...drawTask(timeMs)],
   });

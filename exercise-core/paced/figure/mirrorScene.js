@@ -89,7 +89,7 @@ const drawMirror = colors => {
 export const createMirrorScene = (movement, colors) => ({
   viewBox: VIEW_BOX,
   backdrop: [
-    drawTranslucent(0.12, [drawPath('M-500 -22H500V200H-500Z', colors.tint)]),
+    drawPath('M-500 -22H500V200H-500Z', `${colors.tint}1F`),
     ...drawMirror(colors),
     drawTransformed(WRIST, drawRestingForearm(colors)),
     drawTransformed(reflectTransform(WRIST), drawRestingForearm(colors)),

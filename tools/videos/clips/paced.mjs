@@ -1,3 +1,4 @@
+import {range} from 'd3-array';
 import {
   createFigureScene,
   createPacedSet,
@@ -8,29 +9,32 @@ import {
 import {FRAME, drawBackground, drawLayers, drawScaled} from '../shapes.mjs';
 import {figureColors, tones} from '../theme.mjs';
 
-const SCENE_COLORS = {...figureColors, tint: tones.primary.solid};
+export const SCENE_COLORS = {...figureColors, tint: tones.primary.solid};
 
-const drawRepetition = (set, timeMs) => {
-  const scene = createFigureScene(set.movement, SCENE_COLORS);
+/** Fills the frame with `scene` at a `position` of getPacedPosition. */
+export const drawFigureScene = (scene, position) => {
   const {x, y, scale} = fitViewBox(scene.viewBox, FRAME);
   return [
     drawBackground(),
     drawScaled({x: -x * scale, y: -y * scale}, scale, [
       ...scene.backdrop,
-      ...drawLayers(scene.listLayers(getPacedPosition(set, timeMs))),
+      ...drawLayers(scene.listLayers(position)),
     ]),
   ];
 };
 
 /** Returns a clip at the pace of `level`. Each repetition shows the level's next movement. */
 export const createPacedClip = (rules, {level, repetitionCount}) => {
-  const sets = Array.from({length: repetitionCount}, (_, setIndex) =>
+  const sets = range(repetitionCount).map(setIndex =>
     createPacedSet(rules.getLevelParameters(level), {setIndex}),
   );
   const {repetitionMs} = sets[0];
-  return {
-    durationMs: repetitionCount * repetitionMs,
-    drawFrame: timeMs =>
-      drawRepetition(sets[Math.floor(timeMs / repetitionMs)], timeMs),
+  const drawFrame = timeMs => {
+    const set = sets[Math.floor(timeMs / repetitionMs)];
+    return drawFigureScene(
+      createFigureScene(set.movement, SCENE_COLORS),
+      getPacedPosition(set, timeMs),
+    );
   };
+  return {durationMs: repetitionCount * repetitionMs, drawFrame};
 };

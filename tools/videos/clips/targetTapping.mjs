@@ -1,10 +1,9 @@
 import {computeSmoothstep} from 'exercise-core/paced/figure/kinematics.js';
-import {drawCircle} from 'exercise-core/paced/figure/svg.js';
 
 import {buildTapKeyframes} from '../pointingHand.mjs';
-import {drawBurst, drawPicture, drawRing} from '../shapes.mjs';
+import {drawBurst, drawTargetDisc} from '../shapes.mjs';
 import {createTabletClip, drawLandscape} from '../tablet.mjs';
-import {colors, tones} from '../theme.mjs';
+import {tones} from '../theme.mjs';
 
 const TARGET_RADIUS_PX = 72;
 const APPEAR_DURATION_MS = 250;
@@ -17,13 +16,6 @@ const TAPS = [
   {x: 220, y: 350, timeMs: 10600},
 ];
 
-const drawTarget = ({x, y}, radius) => [
-  drawCircle({x, y, radius: radius + 12}, `${tones.motor.solid}26`),
-  drawCircle({x, y, radius}, colors.surface),
-  drawRing({x, y, radius}, tones.motor.solid, 5),
-  drawPicture('sunflower', {x, y}, 1.2 * radius),
-];
-
 const drawTask = timeMs => {
   const hits = TAPS.filter(tap => tap.timeMs <= timeMs);
   const ageMs = timeMs - (hits.at(-1)?.timeMs ?? -Infinity);
@@ -33,7 +25,11 @@ const drawTask = timeMs => {
     ...hits.map(hit =>
       drawBurst({...hit, radius: TARGET_RADIUS_PX}, timeMs - hit.timeMs),
     ),
-    ...drawTarget(TAPS[hits.length % TAPS.length], TARGET_RADIUS_PX * scale),
+    ...drawTargetDisc(
+      'sunflower',
+      {...TAPS[hits.length % TAPS.length], radius: TARGET_RADIUS_PX * scale},
+      tones.motor,
+    ),
   ];
 };
 
