@@ -1,13 +1,11 @@
 import {greatest, range} from 'd3-array';
 
-// A grid without empty cells wins unless its cells are this much smaller.
-const FULL_GRID_PREFERENCE = 1.3;
-
 /**
  * Returns the grid {columnCount, rowCount, cellWidth, cellHeight} that fills
- * `area` with at least `cellCount` cells, as large as possible.
+ * `area` with at least `cellCount` cells, as large as possible. A grid without
+ * empty cells counts as `fullGridPreference` times its size.
  */
-export const fitGrid = (cellCount, area) => {
+export const fitGrid = (cellCount, area, {fullGridPreference = 1.3} = {}) => {
   const grids = range(1, cellCount + 1).map(columnCount => {
     const rowCount = Math.ceil(cellCount / columnCount);
     return {
@@ -21,6 +19,6 @@ export const fitGrid = (cellCount, area) => {
     grids,
     ({columnCount, rowCount, cellWidth, cellHeight}) =>
       Math.min(cellWidth, cellHeight) *
-      (columnCount * rowCount === cellCount ? FULL_GRID_PREFERENCE : 1),
+      (columnCount * rowCount === cellCount ? fullGridPreference : 1),
   );
 };

@@ -1,7 +1,7 @@
 import {range} from 'd3-array';
 
 import {interpolateLevel} from '../levels.js';
-import {pickItem} from '../random.js';
+import {shuffleItems} from '../random.js';
 import {buildMetrics, computePercent} from '../scoring.js';
 
 const TILE_COUNTS = [4, 4, 4, 6, 6, 6, 9, 9, 9, 9];
@@ -18,21 +18,16 @@ export const getLevelParameters = level => ({
 });
 
 /**
- * Returns tile indexes, one more than the level's length while
- * `correctStreak` is long enough. No tile follows itself, so a second tap on a
- * tile is never an answer.
+ * Returns distinct tile indexes, one more than the level's length while
+ * `correctStreak` is long enough.
  */
 export const createSequence = ({level, random, correctStreak}) => {
   const {tileCount, sequenceLength} = getLevelParameters(level);
   const extraStepCount = correctStreak >= STREAK_FOR_EXTRA_STEP ? 1 : 0;
-  const sequence = [];
-  while (sequence.length < sequenceLength + extraStepCount) {
-    const candidates = range(tileCount).filter(
-      index => index !== sequence.at(-1),
-    );
-    sequence.push(pickItem(random, candidates));
-  }
-  return sequence;
+  return shuffleItems(random, range(tileCount)).slice(
+    0,
+    sequenceLength + extraStepCount,
+  );
 };
 
 const countCorrectSteps = ({sequence, answer}) => {

@@ -1,4 +1,4 @@
-import {pairs, range} from 'd3-array';
+import {range} from 'd3-array';
 
 import {createRandom, fitGrid, pickItem, sequenceRecall} from '../index.js';
 import {PHONE_BOARD} from '../testing/areas.js';
@@ -88,14 +88,14 @@ it('gives half credit for the steps before an error', () => {
   });
 });
 
-it('never lights a tile twice in a row', () => {
-  const random = createRandom(7);
+it.each(LEVELS)('lights a new tile at every step of level %i', level => {
+  const random = createRandom(level);
 
-  const repeats = range(50)
-    .flatMap(() => pairs(createSequence({level: 3, random, correctStreak: 0})))
-    .filter(([previous, next]) => previous === next);
+  const sequence = createSequence({level, random, correctStreak: 3});
 
-  expect(repeats).toEqual([]);
+  expect(new Set(sequence).size).toBe(
+    getLevelParameters(level).sequenceLength + 1,
+  );
 });
 
 it('keeps the tally of 60 minutes under 1 KB', () => {

@@ -9,6 +9,7 @@ import {getSimilarDistractorShare, listStimulusKinds} from './stimuli.js';
 
 const ITEM_COUNTS = [6, 8, 12, 16, 20, 24, 30, 36, 42, 48];
 const TARGET_SHARE = 1 / 3;
+const EDGE_MARGIN_DP = 4;
 const MAX_DIAMETER_DP = 190;
 const DIAMETER_SHARE_OF_CELL = 0.84;
 const MIN_TOUCH_DIAMETER_DP = 48;
@@ -29,10 +30,14 @@ const createSideItems = ({level, random, area, side}) => {
     targetShare: TARGET_SHARE,
     similarDistractorShare,
   });
-  const halfArea = {width: area.width / 2, height: area.height};
+  const halfArea = {
+    width: area.width / 2 - EDGE_MARGIN_DP,
+    height: area.height - 2 * EDGE_MARGIN_DP,
+  };
   const {columnCount, rowCount, cellWidth, cellHeight} = fitGrid(
     kinds.length,
     halfArea,
+    {fullGridPreference: 1},
   );
   const cellSize = Math.min(cellWidth, cellHeight);
   const diameter = Math.min(
@@ -41,7 +46,9 @@ const createSideItems = ({level, random, area, side}) => {
     MAX_DIAMETER_DP,
   );
   const pickCoordinate = (index, size) =>
-    index * size + pickNumber(random, diameter / 2, size - diameter / 2);
+    EDGE_MARGIN_DP +
+    index * size +
+    pickNumber(random, diameter / 2, size - diameter / 2);
   const offsetX = side === 'left' ? 0 : halfArea.width;
   const cellIndexes = shuffleItems(random, range(columnCount * rowCount));
   return kinds.map((kind, index) => ({

@@ -46,11 +46,15 @@ const LETTER_S = [
   ...createArc(0.18, -0.5),
   ...createArc(0, 0.68).map(({x, y}) => ({x, y: y + 2})),
 ];
-const STAR = range(10).map(index =>
-  createPolarPoint(index % 2 === 0 ? 1 : 0.48, index / 10),
-);
+// A closed outline stops short of its start, so that the target does not hide the marker.
+const STAR = [
+  ...range(10).map(index =>
+    createPolarPoint(index % 2 === 0 ? 0.48 : 1, (index + 1) / 10),
+  ),
+  createPolarPoint(0.82, 0.018),
+];
 const FLOWER = sampleCurve(share => {
-  const turns = 0.9 * share;
+  const turns = 0.955 * share;
   return createPolarPoint(1 + 0.3 * Math.cos(10 * Math.PI * turns), turns);
 });
 
@@ -78,6 +82,6 @@ export const TRACING_SHAPES = [
   {level: 8, points: createLoops(2)},
   {level: 9, points: FLOWER, isUpright: true},
   {level: 9, points: createWave(3)},
-  {level: 10, points: createSpiral(3), isUpright: true},
+  {level: 10, points: createSpiral(2.5), isUpright: true},
   {level: 10, points: createLoops(3)},
 ];

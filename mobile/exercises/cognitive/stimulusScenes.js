@@ -1,4 +1,4 @@
-// A similar picture shares the target's colour and rough shape, and never differs by colour alone.
+// A similar picture resembles the target in colour or shape, but never differs by colour alone.
 const SCENES = [
   {
     tone: 'cognitive',

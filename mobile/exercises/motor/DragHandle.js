@@ -9,9 +9,10 @@ import {getCircleStyle} from '../shared/circleStyle';
 /** The raised disc that the finger moves. Its centre is at the origin, and `style` translates it. */
 const DragHandle = ({diameter, picture, tone, style}) => {
   const {t} = useTranslation();
-  const {colors, tones} = useTheme();
+  const {colors, tones, isDark} = useTheme();
   const colorStyle = {
-    backgroundColor: colors.surface,
+    // The lightest thing on the board in both colour schemes.
+    backgroundColor: isDark ? colors.text : colors.surface,
     boxShadow: `0 3px 14px ${tones[tone].foreground}66`,
   };
 

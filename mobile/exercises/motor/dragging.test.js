@@ -115,3 +115,14 @@ it('does not drag the next object with a finger that stayed down', async () => {
 
   expect(game.onInput).not.toHaveBeenCalled();
 });
+
+it('places an object once when a second finger takes over in the target', async () => {
+  const game = renderGame('reach-and-drag', LEVEL);
+  const secondFinger = createTouch(1);
+  await slideTouch(createTouch(0), reachPoints);
+
+  await slideTouch(secondFinger, [target, {...target, x: target.x + 20}]);
+  await secondFinger.lift();
+
+  expect(game.getMetrics().repetitionCount).toBe(1);
+});

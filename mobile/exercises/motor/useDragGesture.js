@@ -36,9 +36,14 @@ export const useDragGesture = ({
 
   const startDrag = touch => {
     'worklet';
-    endDrag();
     activeTouch.value = touch;
     onStart?.(touch);
+  };
+
+  const moveDrag = touch => {
+    'worklet';
+    activeTouch.value = touch;
+    onMove(touch);
   };
 
   const handleOtherTouch = touch => {
@@ -64,10 +69,14 @@ export const useDragGesture = ({
     const lead =
       computeDistance(start, touch) -
       computeDistance(activeStart, activeTouch.value);
-    if (lead > TAKEOVER_DISTANCE_DP) {
+    if (lead <= TAKEOVER_DISTANCE_DP) {
+      return;
+    }
+    endDrag();
+    // Ending the drag may have completed the trial.
+    if (getHandle()) {
       startDrag(start);
-      activeTouch.value = touch;
-      onMove(touch);
+      moveDrag(touch);
     }
   };
 
@@ -79,8 +88,7 @@ export const useDragGesture = ({
       if (!getHandle()) {
         endDrag();
       } else if (touch.id === activeTouch.value?.id) {
-        activeTouch.value = touch;
-        onMove(touch);
+        moveDrag(touch);
       } else if (touch.id === candidate.value?.start.id) {
         handleCandidateMove(touch);
       } else if (!candidate.value) {

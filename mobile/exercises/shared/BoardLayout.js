@@ -37,16 +37,20 @@ const BoardLayout = ({
   );
 };
 
-const createStyles = ({isShort, rowDirection}) =>
+const createStyles = ({isShort, isWide, rowDirection}) =>
   StyleSheet.create({
-    layout: {flex: 1, flexDirection: isShort ? rowDirection : 'column'},
+    layout: {
+      flex: 1,
+      columnGap: 8,
+      flexDirection: isShort ? rowDirection : 'column',
+    },
     panel: {
       width: isShort ? '30%' : '100%',
       alignItems: 'center',
       justifyContent: 'center',
       gap: 12,
     },
-    inset: {padding: 8},
+    inset: {padding: isWide && !isShort ? 16 : 8},
     board: {flex: 1},
   });
 

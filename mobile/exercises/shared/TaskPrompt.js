@@ -1,10 +1,17 @@
 import AppText from '../../components/AppText';
+import {useTheme} from '../../src/theme';
 
 /** The one short sentence that says what to do now. It is centred, so neglect does not hide it. */
-const TaskPrompt = ({children}) => (
-  <AppText variant="heading" align="center" aria-live="polite">
-    {children}
-  </AppText>
-);
+const TaskPrompt = ({children}) => {
+  const {isWide, isShort} = useTheme();
+  return (
+    <AppText
+      variant={isWide && !isShort ? 'subtitle' : 'heading'}
+      align="center"
+      aria-live="polite">
+      {children}
+    </AppText>
+  );
+};
 
 export default TaskPrompt;

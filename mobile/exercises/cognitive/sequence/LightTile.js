@@ -11,7 +11,7 @@ import TapTile from '../../shared/TapTile';
 
 const MIN_DISPLAY_TEXT_WIDTH_DP = 130;
 
-const TileContent = ({scene, width, isLit, stepNumbers, tone}) => {
+const TileContent = ({scene, width, isLit, stepNumber, tone}) => {
   if (isLit) {
     return (
       <PopIn>
@@ -19,7 +19,7 @@ const TileContent = ({scene, width, isLit, stepNumbers, tone}) => {
       </PopIn>
     );
   }
-  if (stepNumbers.length > 0) {
+  if (stepNumber !== null) {
     return (
       <AppText
         variant={width >= MIN_DISPLAY_TEXT_WIDTH_DP ? 'display' : 'subtitle'}
@@ -27,7 +27,7 @@ const TileContent = ({scene, width, isLit, stepNumbers, tone}) => {
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit>
-        {stepNumbers.join('·')}
+        {stepNumber}
       </AppText>
     );
   }
@@ -38,15 +38,15 @@ const TileContent = ({scene, width, isLit, stepNumbers, tone}) => {
   );
 };
 
-/** One light. After an answer, `stepNumbers` says when it was lit. */
-const LightTile = ({number, scene, size, phase, isLit, stepNumbers, onTap}) => {
+/** One light. After an answer, `stepNumber` says when it was lit. */
+const LightTile = ({number, scene, size, phase, isLit, stepNumber, onTap}) => {
   const {t} = useTranslation();
   const {colors, tones} = useTheme();
-  const isCorrect = phase === 'correct' && stepNumbers.length > 0;
+  const isCorrect = phase === 'correct' && stepNumber !== null;
   const isTappable = phase === 'recall';
   const tone = isCorrect ? 'success' : scene.tone;
   const {background, solid} = tones[tone];
-  const isOutlined = isTappable || stepNumbers.length > 0;
+  const isOutlined = isTappable || stepNumber !== null;
   const unlitStyle = {
     borderRadius: size.width / 5,
     borderColor: isOutlined ? solid : background,
@@ -70,7 +70,7 @@ const LightTile = ({number, scene, size, phase, isLit, stepNumbers, onTap}) => {
         scene={scene}
         width={size.width}
         isLit={isLit}
-        stepNumbers={stepNumbers}
+        stepNumber={stepNumber}
         tone={tone}
       />
       {isCorrect && (

@@ -9,6 +9,8 @@ import BoardLayout from '../../shared/BoardLayout';
 import PhasePrompt from '../PhasePrompt';
 import TileGrid from '../TileGrid';
 
+const TILE_ASPECT_RATIO = 1.2;
+
 // All tiles look alike, so that the patient remembers positions and not names.
 const SCENES = [
   {tone: 'cognitive', icon: 'bulb-outline', picture: 'light-bulb'},
@@ -16,11 +18,6 @@ const SCENES = [
   {tone: 'motor', icon: 'sunny-outline', picture: 'sun'},
   {tone: 'speech', icon: 'notifications-outline', picture: 'bell'},
 ];
-
-const listStepNumbers = (sequence, tileIndex) =>
-  sequence.flatMap((index, stepIndex) =>
-    index === tileIndex ? [stepIndex + 1] : [],
-  );
 
 const SequenceRecall = ({roundIndex, ...exerciseProps}) => {
   const {t} = useTranslation();
@@ -45,7 +42,11 @@ const SequenceRecall = ({roundIndex, ...exerciseProps}) => {
       size={size}
       phase={phase}
       isLit={index === litIndex}
-      stepNumbers={isAnswered ? listStepNumbers(sequence, index) : []}
+      stepNumber={
+        isAnswered && sequence.includes(index)
+          ? sequence.indexOf(index) + 1
+          : null
+      }
       onTap={() => selectTile(index)}
     />
   );
@@ -72,7 +73,7 @@ const SequenceRecall = ({roundIndex, ...exerciseProps}) => {
         <TileGrid
           tileCount={tileCount}
           area={area}
-          maxAspectRatio={1.2}
+          maxAspectRatio={TILE_ASPECT_RATIO}
           renderTile={renderTile}
         />
       )}

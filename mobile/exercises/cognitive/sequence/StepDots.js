@@ -21,7 +21,6 @@ const StepDots = ({phase, tone, stepCount, filledCount}) => {
   return (
     <Row
       gap={6}
-      wrap
       accessible
       role="img"
       aria-label={t('cognitive.sequenceRecall.progress', {
@@ -52,7 +51,13 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 24,
   },
-  dot: {width: 18, height: 18, borderRadius: 9, borderWidth: 2},
+  dot: {
+    flexShrink: 1,
+    width: 18,
+    aspectRatio: 1,
+    borderRadius: 9,
+    borderWidth: 2,
+  },
 });
 
 export default StepDots;

@@ -71,6 +71,7 @@ export const useSequenceRecall = ({
 
   const selectTile = index => {
     const current = store.getState();
+    // No tile is lit twice, so a second tap on one is a tremor and not an answer.
     if (current.phase !== 'recall' || current.answer.at(-1) === index) {
       return;
     }

@@ -4,6 +4,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import Corridor from './Corridor';
 import {useTracing} from './useTracing';
+import {useTheme} from '../../../src/theme';
 import HitBurst from '../../shared/HitBurst';
 import TargetDisc from '../../shared/TargetDisc';
 import TouchField from '../../shared/TouchField';
@@ -11,6 +12,7 @@ import DragHandle from '../DragHandle';
 
 const TracingBoard = ({scene, ...exerciseProps}) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {path, stroke, ...tracing} = useTracing(exerciseProps);
   const {points} = path;
   const markerStyle = useAnimatedStyle(() => {
@@ -21,6 +23,8 @@ const TracingBoard = ({scene, ...exerciseProps}) => {
       transform: [{translateX: x}, {translateY: y}],
     };
   });
+  // Tells the start of the path from its end, which has the same size.
+  const glowStyle = {boxShadow: `0 0 12px 6px ${colors.accent}`};
 
   return (
     <TouchField gesture={tracing.gesture}>
@@ -43,7 +47,7 @@ const TracingBoard = ({scene, ...exerciseProps}) => {
           diameter={path.markerDiameter}
           picture={scene.marker}
           tone={scene.tone}
-          style={markerStyle}
+          style={[glowStyle, markerStyle]}
         />
       </Animated.View>
     </TouchField>
