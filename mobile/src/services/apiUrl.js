@@ -1,16 +1,11 @@
 import {Platform} from 'react-native';
 
 // The Android emulator reaches its host at 10.0.2.2.
-const DEVELOPMENT_HOST = Platform.select({
-  android: '10.0.2.2',
-  ios: 'localhost',
+const DEVELOPMENT_URL = Platform.select({
+  android: 'http://10.0.2.2:8000',
+  ios: 'http://localhost:8000',
 });
 
-/** Returns the server's address. Babel inlines MENDWAY_API_URL at build time. */
-export const getApiUrl = () => {
-  const url = process.env.MENDWAY_API_URL ?? `http://${DEVELOPMENT_HOST}:8000`;
-  if (!__DEV__ && !url.startsWith('https://')) {
-    throw new Error(`A release needs an https:// MENDWAY_API_URL, not ${url}.`);
-  }
-  return url.replace(/\/$/, '');
-};
+/** Returns the server's address. babel.config.js inlines MENDWAY_API_URL, and requires it for a release. */
+export const getApiUrl = () =>
+  (process.env.MENDWAY_API_URL ?? DEVELOPMENT_URL).replace(/\/$/, '');

@@ -1,3 +1,5 @@
+import Speech from '@mhpdev/react-native-speech';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {
   activateKeepAwake,
   deactivateKeepAwake,
@@ -6,6 +8,7 @@ import DateTimePicker from 'react-native-modal-datetime-picker';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 
 import {getApiUrl} from './apiUrl';
+import {backButton} from './backButton';
 import {createConnectivity} from './connectivity';
 import {files} from './files';
 import {haptics} from './haptics';
@@ -13,8 +16,8 @@ import {locale} from './locale';
 import {createNotifications} from './notifications';
 import {secureStorage} from './secureStorage';
 import {sharing} from './sharing';
-import {speech} from './speech';
-import {storage} from './storage';
+import {createSpeech} from './speech';
+import {createStorage} from './storage';
 import Video from './Video';
 
 /** Returns the native capabilities that App receives. */
@@ -22,6 +25,7 @@ export const createDeviceServices = () => {
   const baseURL = getApiUrl();
   return {
     httpOptions: {baseURL},
+    backButton,
     connectivity: createConnectivity(`${baseURL}/health`),
     files,
     haptics,
@@ -31,8 +35,8 @@ export const createDeviceServices = () => {
     notifications: createNotifications(),
     secureStorage,
     sharing,
-    speech,
-    storage,
+    speech: createSpeech(Speech),
+    storage: createStorage(createAsyncStorage('mendway')),
     DateTimePicker,
     Video,
   };

@@ -7,10 +7,12 @@ import {Linking} from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
+const getNotificationId = timestamp => `reminder-${timestamp}`;
+
 const createTrigger = (timestamp, {title, body}) =>
   notifee.createTriggerNotification(
     {
-      id: `reminder-${timestamp}`,
+      id: getNotificationId(timestamp),
       title,
       body,
       android: {
@@ -28,8 +30,21 @@ const createTrigger = (timestamp, {title, body}) =>
     },
   );
 
+// Without ids, Android resolves before it has deleted, and can then delete the next triggers too.
+const cancelTriggersExcept = async keptIds => {
+  const ids = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(
+    ids.filter(id => !keptIds.includes(id)),
+  );
+};
+
+const removeReminders = async () => {
+  await cancelTriggersExcept([]);
+  await notifee.cancelDisplayedNotifications();
+};
+
 const replaceTriggers = async (timestamps, texts) => {
-  await notifee.cancelTriggerNotifications();
+  await cancelTriggersExcept(timestamps.map(getNotificationId));
   await notifee.createChannel({
     id: CHANNEL_ID,
     name: texts.channelName,
@@ -43,8 +58,19 @@ const replaceTriggers = async (timestamps, texts) => {
   }
 };
 
+const isPermissionDenied = async () => {
+  const {authorizationStatus} = await notifee.getNotificationSettings();
+  return (
+    authorizationStatus === AuthorizationStatus.DENIED ||
+    notifee.isChannelBlocked(CHANNEL_ID)
+  );
+};
+
 export const createNotifications = () => {
   let lastChange;
+
+  // Notifee requires a handler, although a reminder only opens the app.
+  notifee.onBackgroundEvent(async () => {});
 
   // Changes run in order, so that a slow schedule cannot outlive a cancellation.
   const enqueueChange = applyChange => {
@@ -53,15 +79,12 @@ export const createNotifications = () => {
   };
 
   return {
-    isPermissionDenied: async () =>
-      (await notifee.getNotificationSettings()).authorizationStatus ===
-      AuthorizationStatus.DENIED,
+    isPermissionDenied,
     requestPermission: () => notifee.requestPermission(),
     openSettings: () => Linking.openSettings(),
     /** Replaces all reminders. `texts` is {title, body, channelName}. */
     scheduleReminders: (timestamps, texts) =>
       enqueueChange(() => replaceTriggers(timestamps, texts)),
-    cancelReminders: () =>
-      enqueueChange(() => notifee.cancelAllNotifications()),
+    cancelReminders: () => enqueueChange(removeReminders),
   };
 };
