@@ -9,6 +9,7 @@ import {SPEECH_EXERCISES} from './speech';
  * - Component: draws the task and forwards input. docs/exercises.md lists its props.
  * - localeKey: the locale entry that holds its `steps` and plain `metrics` labels.
  * - summaryMetrics: what the patient's Summary shows after the score.
+ * - keepsStateOnRotation: the component adapts to a new `area`, so the player does not remount it.
  */
 export const EXERCISES = {
   ...MOTOR_EXERCISES,

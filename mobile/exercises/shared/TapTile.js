@@ -9,7 +9,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 
 // A longer touch is a resting hand.
-const MAX_TAP_DURATION_MS = 2500;
+export const MAX_TAP_DURATION_MS = 2500;
 const PRESSED_SCALE = 0.95;
 const RELEASE_DURATION_MS = 150;
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];

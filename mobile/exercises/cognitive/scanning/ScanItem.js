@@ -61,7 +61,12 @@ const createStyles = ({colors, tones, radii}) =>
       borderColor: tones.success.solid,
       backgroundColor: tones.success.background,
     },
-    missed: {boxShadow: `0 0 0 6px ${colors.accent}`},
+    // Not a boxShadow, which Android draws only from version 9.
+    missed: {
+      outlineWidth: 6,
+      outlineStyle: 'solid',
+      outlineColor: colors.accent,
+    },
     dismissed: {opacity: 0.3},
   });
 
