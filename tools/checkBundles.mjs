@@ -1,17 +1,31 @@
-/** Builds the Android and iOS release bundles, and fails if one holds development code. */
-import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync} from 'node:fs';
+/**
+ * Builds the Android and iOS release bundles and compiles them to Hermes
+ * bytecode. Fails if one holds development code or exceeds the size limit.
+ */
+import {execFile} from 'node:child_process';
+import {mkdir, readFile, stat} from 'node:fs/promises';
 import path from 'node:path';
+import {promisify} from 'node:util';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
+const PLATFORMS = ['android', 'ios'];
+const MAX_BYTECODE_SIZE_BYTES = 7_500_000;
 const DEVELOPMENT_SOURCE_PATTERN =
   /^(dev|e2e|mobile\/testing|exercise-core\/testing|node_modules\/react-native-web)\//;
+const HOST = `${process.platform}-${process.arch}`;
+const COMPILER_PATHS_BY_HOST = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+};
 
-/** Returns the paths of the bundle's sources, relative to the repository. */
-const buildBundle = platform => {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
-  execFileSync(
+const runCommand = promisify(execFile);
+
+const getBundlePath = platform => path.join(OUTPUT_DIRECTORY, `${platform}.js`);
+
+const buildBundle = platform =>
+  runCommand(
     'react-native',
     [
       'bundle',
@@ -19,24 +33,22 @@ const buildBundle = platform => {
       '--dev=false',
       '--minify=false',
       '--entry-file=index.js',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${bundlePath}.map`,
+      `--bundle-output=${getBundlePath(platform)}`,
+      `--sourcemap-output=${getBundlePath(platform)}.map`,
     ],
     {
       cwd: path.join(ROOT_DIRECTORY, 'mobile'),
-      env: {MENDWAY_API_URL: 'https://mendway.example', ...process.env},
+      env: {...process.env, MENDWAY_API_URL: 'https://mendway.example'},
     },
   );
-  const {sources} = JSON.parse(readFileSync(`${bundlePath}.map`));
-  return sources.map(source => path.relative(ROOT_DIRECTORY, source));
-};
 
-mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-for (const platform of ['android', 'ios']) {
-  const sources = buildBundle(platform);
-  const developmentSources = sources.filter(source =>
-    DEVELOPMENT_SOURCE_PATTERN.test(source),
+const checkSources = async platform => {
+  const {sources} = JSON.parse(
+    await readFile(`${getBundlePath(platform)}.map`),
   );
+  const developmentSources = sources
+    .map(source => path.relative(ROOT_DIRECTORY, source))
+    .filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
     throw new Error(
       `The ${platform} bundle contains ${developmentSources.join(', ')}.`,
@@ -44,5 +56,43 @@ for (const platform of ['android', 'ios']) {
   }
   console.log(
     `${platform}: ${sources.length} modules, none of them development code`,
+  );
+};
+
+const checkBytecodeSize = async platform => {
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  const compilerPath = path.join(
+    ROOT_DIRECTORY,
+    'node_modules/hermes-compiler/hermesc',
+    COMPILER_PATHS_BY_HOST[HOST],
+  );
+  // As in a release build, the debug information goes into a source map.
+  await runCommand(compilerPath, [
+    '-emit-binary',
+    '-O',
+    '-output-source-map',
+    '-w',
+    `-out=${bytecodePath}`,
+    getBundlePath(platform),
+  ]);
+  const {size} = await stat(bytecodePath);
+  if (size > MAX_BYTECODE_SIZE_BYTES) {
+    throw new Error(
+      `The ${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_SIZE_BYTES}.`,
+    );
+  }
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
+};
+
+await mkdir(OUTPUT_DIRECTORY, {recursive: true});
+for (const platform of PLATFORMS) {
+  await buildBundle(platform);
+  await checkSources(platform);
+}
+if (HOST in COMPILER_PATHS_BY_HOST) {
+  await Promise.all(PLATFORMS.map(checkBytecodeSize));
+} else {
+  console.warn(
+    `Bytecode not checked: hermes-compiler does not run on ${HOST}.`,
   );
 }
