@@ -122,3 +122,17 @@ test('sit-to-stand starts once every safety question is answered with yes', asyn
     {score: 100, repetitionCount: 3, completedSetCount: 1},
   );
 });
+
+test('a rotation keeps the set that awaits confirmation', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await openExercise({page, therapist, patient}, 'knee-extension');
+  await followFirstSet(page);
+
+  await page.setViewportSize({width: 780, height: 360});
+  await tapTile(page, 'That is right');
+
+  await expect(page.getByLabel('Lifts you counted: 5')).toBeVisible();
+});

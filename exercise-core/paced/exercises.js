@@ -1,7 +1,5 @@
+import {HAND_MOVEMENTS} from './figure/handPoses.js';
 import {computeMetrics, createTally, recordResult} from './tally.js';
-
-// From the whole hand to single fingers.
-const HAND_MOVEMENTS = ['fist', 'wristTilt', 'spread', 'thumbAcross', 'pinch'];
 
 /**
  * Returns the rules of a paced exercise. `getParameters` receives the level's

@@ -10,6 +10,7 @@ const OPEN_HAND = {
   thumbTipAngle: -26,
 };
 
+// In the order in which the levels add them: from the whole hand to single fingers.
 const END_POSES = {
   fist: {
     spread: 0,

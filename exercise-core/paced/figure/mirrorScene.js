@@ -29,7 +29,14 @@ const reflectTransform = transform => ({
   ...transform,
   x: -transform.x,
   angle: -transform.angle,
-  scaleX: -1,
+});
+
+const reflectShapes = shapes => drawTransformed({scaleX: -1}, shapes);
+
+// Flipped in the drawing, so that no animated view combines a flip with a rotation.
+const reflectPart = ({bounds, shapes}) => ({
+  bounds: {...bounds, x: -bounds.x - bounds.width},
+  shapes: [reflectShapes(shapes)],
 });
 
 const solveFinger = (finger, wrist, pose) => {
@@ -92,12 +99,12 @@ export const createMirrorScene = (movement, colors) => ({
     drawPath('M-500 -22H500V200H-500Z', `${colors.tint}1F`),
     ...drawMirror(colors),
     drawTransformed(WRIST, drawRestingForearm(colors)),
-    drawTransformed(reflectTransform(WRIST), drawRestingForearm(colors)),
+    reflectShapes([drawTransformed(WRIST, drawRestingForearm(colors))]),
   ],
   listLayers: position => {
     const layers = listHandLayers(getHandPose(movement, position), colors);
     const reflectedLayers = layers.map(({part, transform}) => ({
-      part,
+      part: reflectPart(part),
       transform: reflectTransform(transform),
     }));
     return [...layers, ...reflectedLayers];

@@ -8,12 +8,17 @@ import AppText from '../../components/AppText';
 import {useTheme} from '../../src/theme';
 
 /** Lets the patient confirm the repetitions of the set, or lower them first. */
-const ConfirmationPanel = ({step: {set}, isSpoken, onConfirm}) => {
+const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
   const {t} = useTranslation();
   const {neglectSide, isShort} = useTheme();
   const [count, setCount] = useState(set.repetitionCount);
   // Two fingers can tap before React renders, which must not record the set twice.
   const isConfirmed = useRef(false);
+
+  const changeCount = nextCount => {
+    onInput();
+    setCount(nextCount);
+  };
 
   const confirmCount = () => {
     if (!isConfirmed.current) {
@@ -26,7 +31,7 @@ const ConfirmationPanel = ({step: {set}, isSpoken, onConfirm}) => {
     <>
       <SpokenPrompt
         text={t('paced.confirmation.question')}
-        isSpoken={isSpoken}
+        narration={narration}
       />
       <View
         style={
@@ -37,7 +42,7 @@ const ConfirmationPanel = ({step: {set}, isSpoken, onConfirm}) => {
           icon="remove"
           label={t('paced.confirmation.decrease')}
           disabled={count === 0}
-          onTap={() => setCount(count - 1)}
+          onTap={() => changeCount(count - 1)}
         />
         <AppText
           variant="title"
@@ -51,7 +56,7 @@ const ConfirmationPanel = ({step: {set}, isSpoken, onConfirm}) => {
           icon="add"
           label={t('paced.confirmation.increase')}
           disabled={count === set.repetitionCount}
-          onTap={() => setCount(count + 1)}
+          onTap={() => changeCount(count + 1)}
         />
       </View>
       <ActionTile

@@ -4,12 +4,12 @@ import SpokenPrompt from './SpokenPrompt';
 import {Column} from '../../components/layout';
 import PictureTile from '../../components/PictureTile';
 
-const CooldownPanel = ({isSpoken}) => {
+const CooldownPanel = ({narration}) => {
   const {t} = useTranslation();
   return (
     <Column isCentered>
       <PictureTile name="herb" tone="motor" size={80} isRound />
-      <SpokenPrompt text={t('paced.cooldown')} isSpoken={isSpoken} />
+      <SpokenPrompt text={t('paced.cooldown')} narration={narration} />
     </Column>
   );
 };

@@ -7,7 +7,7 @@ import {useTheme} from '../../src/theme';
 
 /** The word for the current phase. Its height is constant, so the figure never resizes in a set. */
 const Cue = ({text, tone, children}) => {
-  const {tones, radii, textScale} = useTheme();
+  const {tones, radii} = useTheme();
   const isTablet = useIsTablet();
   const shapeStyle = {
     minHeight: isTablet ? 160 : 80,
@@ -17,13 +17,13 @@ const Cue = ({text, tone, children}) => {
   return (
     <Row style={[styles.cue, shapeStyle]}>
       <AppText
-        variant={isTablet && textScale === 1 ? 'display' : 'title'}
+        variant="title"
         color={tone}
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
         aria-live="polite"
-        style={styles.text}>
+        style={[styles.text, isTablet && styles.tabletText]}>
         {text}
       </AppText>
       {children}
@@ -34,6 +34,8 @@ const Cue = ({text, tone, children}) => {
 const styles = StyleSheet.create({
   cue: {justifyContent: 'center', paddingHorizontal: 8},
   text: {flexShrink: 1},
+  // Above every text size setting, and the longest cue still fits the panel.
+  tabletText: {fontSize: 64, lineHeight: 80},
 });
 
 export default Cue;

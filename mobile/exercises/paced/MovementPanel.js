@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import CountdownRing from './CountdownRing';
 import Cue from './Cue';
 import RepetitionCounter from './RepetitionCounter';
-import {useSpokenText} from './useSpokenText';
 import {useServices} from '../../src/context/ServicesContext';
 import {useActiveTimeout} from '../shared/useActiveTimeout';
+import {useNarration} from '../shared/useNarration';
 
 const PHASE_TONES = {
   move: 'primary',
@@ -31,7 +31,7 @@ const MovementPanel = ({
   step: {set, startMs},
   side,
   clock,
-  isSpoken,
+  narration,
   onEnd,
 }) => {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ const MovementPanel = ({
   const [position, setPosition] = useState(() => getPacedPosition(set, 0));
   const {phase, phaseStartMs, phaseEndMs, repetitionIndex} = position;
   const cue = t(getCueKey(set, side, position));
-  useSpokenText(cue, isSpoken);
+  useNarration(cue, narration);
 
   useActiveTimeout({...clock, deadlineMs: startMs + phaseEndMs}, () => {
     // A timer may fire a little early, which must still end the phase.

@@ -4,16 +4,17 @@ import PacedSets from './PacedSets';
 import SafetyCheck from './SafetyCheck';
 
 const PacedExercise = ({needsSafetyCheck, ...exerciseProps}) => {
-  const {area, profile, isPaused} = exerciseProps;
+  const {area, profile, isPaused, onInput} = exerciseProps;
   const [canStart, setCanStart] = useState(!needsSafetyCheck);
-  const isSpoken = profile.aphasiaSupport && !isPaused;
+  const narration = {profile, isPaused};
 
   return canStart ? (
-    <PacedSets {...exerciseProps} isSpoken={isSpoken} />
+    <PacedSets {...exerciseProps} narration={narration} />
   ) : (
     <SafetyCheck
       area={area}
-      isSpoken={isSpoken}
+      narration={narration}
+      onInput={onInput}
       onPass={() => setCanStart(true)}
     />
   );

@@ -13,15 +13,15 @@ import {usePacedSets} from './usePacedSets';
 const SCENE_TONES = ['primary', 'motor', 'cognitive', 'speech', 'success'];
 
 /** The figure beside the panel of the current step. */
-const PacedSets = ({rules, localeKey, isSpoken, ...exerciseProps}) => {
-  const {level, profile, area, isPaused, getActiveMs} = exerciseProps;
+const PacedSets = ({rules, localeKey, narration, ...exerciseProps}) => {
+  const {level, profile, area, isPaused, getActiveMs, onInput} = exerciseProps;
   const parameters = rules.getLevelParameters(level);
   const {step, startMovement, endMovement, confirmSet, startNextSet} =
     usePacedSets(parameters, exerciseProps);
   const clock = {isPaused, getActiveMs};
   const sampleIndex = useSampleIndex(step, clock);
   const side = getTrainedSide(profile.affectedSide, step.setIndex);
-  const panelProps = {step, side, clock, isSpoken};
+  const panelProps = {step, side, clock, narration};
 
   const stage = (
     <FigureStage
@@ -45,7 +45,11 @@ const PacedSets = ({rules, localeKey, isSpoken, ...exerciseProps}) => {
         <MovementPanel {...panelProps} onEnd={endMovement} />
       )}
       {step.name === 'confirmation' && (
-        <ConfirmationPanel {...panelProps} onConfirm={confirmSet} />
+        <ConfirmationPanel
+          {...panelProps}
+          onInput={onInput}
+          onConfirm={confirmSet}
+        />
       )}
       {step.name === 'rest' && (
         <RestPanel
@@ -54,7 +58,7 @@ const PacedSets = ({rules, localeKey, isSpoken, ...exerciseProps}) => {
           onEnd={startNextSet}
         />
       )}
-      {step.name === 'cooldown' && <CooldownPanel isSpoken={isSpoken} />}
+      {step.name === 'cooldown' && <CooldownPanel narration={narration} />}
     </StageLayout>
   );
 };

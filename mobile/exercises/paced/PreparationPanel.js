@@ -11,7 +11,7 @@ import {useServices} from '../../src/context/ServicesContext';
 import {useActiveTimeout} from '../shared/useActiveTimeout';
 
 /** Names the next set and its start position. */
-const PreparationPanel = ({step, side, localeKey, clock, isSpoken, onEnd}) => {
+const PreparationPanel = ({step, side, localeKey, clock, narration, onEnd}) => {
   const {t} = useTranslation();
   const {haptics} = useServices();
   const isTablet = useIsTablet();
@@ -35,7 +35,7 @@ const PreparationPanel = ({step, side, localeKey, clock, isSpoken, onEnd}) => {
       />
       <SpokenPrompt
         text={t(`${localeKey}.startPosition`, {context: side})}
-        isSpoken={isSpoken}
+        narration={narration}
       />
       <AppText color="secondaryText" align="center">
         {t('paced.setTitle', {

@@ -15,7 +15,7 @@ const RestPanel = ({
   step: {setIndex, startMs},
   durationMs,
   clock,
-  isSpoken,
+  narration,
   onEnd,
 }) => {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ const RestPanel = ({
         />
         <SpokenPrompt
           text={t('paced.rest.message', {number: setIndex + 1})}
-          isSpoken={isSpoken}
+          narration={narration}
         />
       </Column>
       <ActionTile

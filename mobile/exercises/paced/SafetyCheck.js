@@ -16,13 +16,14 @@ const CHECKS = [
 ];
 
 /** Asks one question at a time before standing. A "no" shows advice and repeats the question. */
-const SafetyCheck = ({area, isSpoken, onPass}) => {
+const SafetyCheck = ({area, narration, onInput, onPass}) => {
   const {t} = useTranslation();
   const [checkIndex, setCheckIndex] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const {name, picture} = CHECKS[checkIndex];
 
   const passCheck = () => {
+    onInput();
     if (checkIndex === CHECKS.length - 1) {
       onPass();
     } else {
@@ -54,7 +55,7 @@ const SafetyCheck = ({area, isSpoken, onPass}) => {
         </AppText>
         <SpokenPrompt
           text={t(`paced.safety.${name}.${hasFailed ? 'advice' : 'question'}`)}
-          isSpoken={isSpoken}
+          narration={narration}
         />
       </Column>
       {hasFailed ? (

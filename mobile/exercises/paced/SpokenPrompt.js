@@ -1,9 +1,9 @@
 import {useIsTablet} from './useIsTablet';
-import {useSpokenText} from './useSpokenText';
 import AppText from '../../components/AppText';
+import {useNarration} from '../shared/useNarration';
 
-const SpokenPrompt = ({text, isSpoken}) => {
-  useSpokenText(text, isSpoken);
+const SpokenPrompt = ({text, narration}) => {
+  useNarration(text, narration);
   const variant = useIsTablet() ? 'title' : 'heading';
   return (
     <AppText variant={variant} align="center" aria-live="polite">

@@ -12,6 +12,7 @@ const createEntry = ({rules, localeKey, needsSafetyCheck = false}) => ({
   rules,
   localeKey,
   summaryMetrics: ['repetitionCount', 'completedSetCount'],
+  keepsStateOnRotation: true,
   Component: props => (
     <PacedExercise
       {...props}

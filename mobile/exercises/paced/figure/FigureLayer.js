@@ -21,7 +21,6 @@ const FigureLayer = ({part: {bounds, shapes}, track, viewBox, sampleIndex}) => {
         {translateX: interpolateSamples(track.x, index) * scale},
         {translateY: interpolateSamples(track.y, index) * scale},
         {rotate: `${interpolateSamples(track.angle, index)}deg`},
-        {scaleX: interpolateSamples(track.scaleX, index)},
         {scaleY: interpolateSamples(track.scaleY, index)},
       ],
     };

@@ -22,7 +22,6 @@ export const buildTracks = scene => {
       x: transforms.map(({x}) => x),
       y: transforms.map(({y}) => y),
       angle: transforms.map(({angle}) => angle),
-      scaleX: transforms.map(({scaleX = 1}) => scaleX),
       scaleY: transforms.map(({scaleY = 1}) => scaleY),
     };
     return {part, track};

@@ -35,8 +35,7 @@ export const useSampleIndex = (
     return () => cancelAnimation(elapsedMs);
   }, [elapsedMs, getActiveMs, isMoving, isPaused, set, startMs]);
 
-  // The first frame can be stamped before the animation's start, which gives a negative time.
   return useDerivedValue(() =>
-    getSampleIndex(getPacedPosition(set, Math.max(0, elapsedMs.value))),
+    getSampleIndex(getPacedPosition(set, elapsedMs.value)),
   );
 };
