@@ -7,7 +7,9 @@ import {createSurface} from './scene/surface';
 /** Shows the client's state in front of the wearer: a dialog, or the running exercise. */
 export const createStageView = ({client, onExit, ...context}) => {
   const {stage, hands} = context;
-  const dialog = createDialog(context);
+  const suppressTargets = () =>
+    pointers.forEach(pointer => pointer.suppressTarget());
+  const dialog = createDialog({...context, suppressTargets});
   const headerSurface = createSurface(stage);
   const board = createSurface(stage);
   const surfaces = [dialog.surface, headerSurface, board];
@@ -16,9 +18,6 @@ export const createStageView = ({client, onExit, ...context}) => {
     .map(hand => createPointer({hand, stage, surfaces}));
   let exerciseView = null;
   let dialogJson = null;
-
-  const suppressTargets = () =>
-    pointers.forEach(pointer => pointer.suppressTarget());
 
   const renderDialog = () => {
     const description = describeDialog({...client.getState(), onExit});
@@ -31,8 +30,9 @@ export const createStageView = ({client, onExit, ...context}) => {
     board.group.visible = description === null;
     if (description) {
       dialog.showDialog(description);
+    } else {
+      suppressTargets();
     }
-    suppressTargets();
   };
 
   const renderState = () => {

@@ -7,6 +7,7 @@ import {HAND_COLORS} from '../theme';
 const INPUT_SLOT_COUNT = 2;
 const SQUEEZE_BUTTON_INDEX = 1;
 const MIN_MOVEMENT_M = 0.02;
+const FINGERS_ALONG_RAY = new Matrix4().makeRotationX(Math.PI / 2);
 
 const createHand = (side, model) => ({
   side,
@@ -76,7 +77,11 @@ export const createHands = ({xr, stage, handScenes}) => {
       model.copyJoints(slot.hand.joints, worldToStage);
     } else {
       const squeeze = slot.source.gamepad?.buttons[SQUEEZE_BUTTON_INDEX];
-      model.placeWrist(matrix.multiplyMatrices(worldToStage, slot.grip.matrix));
+      matrix
+        .multiplyMatrices(slot.ray.matrix, FINGERS_ALONG_RAY)
+        .copyPosition(slot.grip.matrix)
+        .premultiply(worldToStage);
+      model.placeWrist(matrix);
       model.applyShape(HAND_SHAPES.fist, squeeze?.value ?? 0);
     }
     matrix.multiplyMatrices(worldToStage, slot.ray.matrix);

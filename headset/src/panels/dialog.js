@@ -20,14 +20,21 @@ const OUT_OF_REACH = {
 };
 
 /** The card that shows a description from describeDialog. */
-export const createDialog = ({stage, playFeedback}) => {
+export const createDialog = ({stage, playFeedback, suppressTargets}) => {
   const width = DIALOG_WIDTH_DP;
   const surface = createSurface(stage);
   const card = createPanel({width, height: MAX_HEIGHT_DP});
   const buttonGroup = new Group();
   surface.group.add(card.mesh, buttonGroup);
+  let buttonsJson;
 
   const showButtons = (buttons, top) => {
+    // A change of text alone must not interrupt a press.
+    if (JSON.stringify([buttons, top]) === buttonsJson) {
+      return;
+    }
+    buttonsJson = JSON.stringify([buttons, top]);
+    suppressTargets();
     disposeChildren(buttonGroup);
     surface.targets = buttons.map((button, index) =>
       createButton({

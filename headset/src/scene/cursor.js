@@ -11,6 +11,7 @@ import {RENDER_ORDER, colors} from '../theme';
 
 const RING_SEGMENT_COUNT = 48;
 const INDICES_PER_SEGMENT = 6;
+const RIGHT = new Vector3(1, 0, 0);
 const UP = new Vector3(0, 1, 0);
 
 /** A dot with a ring that fills during a dwell, and a beam from a distant hand. */
@@ -34,10 +35,13 @@ export const createCursor = stage => {
     createPart(new CircleGeometry(0.004, 24), colors.text),
   );
   const beam = createPart(
-    new CylinderGeometry(0.0012, 0.0006, 1, 8, 1, true).translate(0, 0.5, 0),
+    new CylinderGeometry(0.0012, 0.0006, 1, 8, 1, true)
+      .translate(0, 0.5, 0)
+      .rotateX(Math.PI / 2),
     colors.primary,
     0.45,
   );
+  beam.matrixAutoUpdate = false;
   const direction = new Vector3();
   stage.add(marker, beam);
 
@@ -52,9 +56,8 @@ export const createCursor = stage => {
       beam.visible = beamOrigin !== null;
       if (beam.visible) {
         direction.subVectors(position, beamOrigin);
-        beam.position.copy(beamOrigin);
-        beam.scale.y = direction.length();
-        beam.quaternion.setFromUnitVectors(UP, direction.normalize());
+        beam.matrix.makeBasis(RIGHT, UP, direction).setPosition(beamOrigin);
+        beam.matrixWorldNeedsUpdate = true;
       }
     },
     hide: () => {

@@ -1,6 +1,6 @@
 import leftHandUrl from '@webxr-input-profiles/assets/dist/profiles/generic-hand/left.glb?url';
 import rightHandUrl from '@webxr-input-profiles/assets/dist/profiles/generic-hand/right.glb?url';
-import {Euler, MathUtils, MeshLambertMaterial, Quaternion} from 'three';
+import {MathUtils, MeshLambertMaterial, Quaternion, Vector3} from 'three';
 import {GLTFLoader} from 'three/addons/loaders/GLTFLoader.js';
 import {clone} from 'three/addons/utils/SkeletonUtils.js';
 
@@ -14,16 +14,18 @@ export const loadHandScenes = async () => {
   return {left: left.scene, right: right.scene};
 };
 
-/** Returns the rotation of each joint in the end position of `shape`. */
+/** Returns each joint's rotation {axis, angleRad} in the end position of `shape`. */
 const listRotations = (shape, side) =>
   JOINT_NAMES.map(name => {
     const {flexion = 0, deviation = 0} = shape[name] ?? {};
-    return new Quaternion().setFromEuler(
-      new Euler(
-        MathUtils.degToRad(-flexion),
-        MathUtils.degToRad(side === 'right' ? deviation : -deviation),
-      ),
-    );
+    return {
+      axis: new Vector3(
+        -flexion,
+        side === 'right' ? deviation : -deviation,
+        0,
+      ).normalize(),
+      angleRad: MathUtils.degToRad(Math.hypot(flexion, deviation)),
+    };
   });
 
 /** The file's bones are siblings, so their hierarchy is derived from the flat hand. */
@@ -67,6 +69,11 @@ export const createHandModel = (handScenes, side, color) => {
     bone.quaternion.setFromRotationMatrix(matrix).multiply(source.quaternion);
   };
 
+  const rotateBone = (bone, {axis, angleRad}, extent) =>
+    bone.quaternion.multiply(
+      rotation.setFromAxisAngle(axis, angleRad * extent),
+    );
+
   return {
     object,
     bones,
@@ -84,18 +91,18 @@ export const createHandModel = (handScenes, side, color) => {
     /** Bends the hand from its placed wrist. `extent` runs from 0 (flat) to 1. */
     applyShape: (shape, extent) => {
       const rotations = rotationsByShape.get(shape);
-      wrist.quaternion.multiply(
-        rotation.identity().slerp(rotations[0], extent),
-      );
+      rotateBone(wrist, rotations[0], extent);
       for (let index = 0; index < links.length; index += 1) {
         const link = links[index];
         link.bone.position
           .copy(link.offset)
           .applyQuaternion(link.parent.quaternion)
           .add(link.parent.position);
-        link.bone.quaternion
-          .multiplyQuaternions(link.parent.quaternion, link.rotation)
-          .multiply(rotation.identity().slerp(rotations[index + 1], extent));
+        link.bone.quaternion.multiplyQuaternions(
+          link.parent.quaternion,
+          link.rotation,
+        );
+        rotateBone(link.bone, rotations[index + 1], extent);
       }
     },
 
