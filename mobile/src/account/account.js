@@ -1,16 +1,12 @@
-import {v4 as createUuid} from 'uuid';
-
-import {removePin, storePin, verifyPin} from './pin';
+import {loadPendingSecret, removePendingSecret} from './pendingSecret';
+import {storePin, verifyPin} from './pin';
+import {removeSignInData, revokeCredentials} from './signOut';
 import {createUserSync, mergeUser} from './userSync';
 import * as authApi from '../api/auth';
 import {createClient} from '../api/client';
 import {openConnection} from '../api/connection';
 import {createObservable} from '../storage/observable';
-import {
-  eraseAccountData,
-  openAccountStore,
-  openSecretStore,
-} from '../storage/stores';
+import {eraseAccountData, openSecretStore} from '../storage/stores';
 
 const CODES_THAT_UNREGISTER_DEVICE = ['account_deleted', 'device_revoked'];
 
@@ -22,7 +18,7 @@ const CODES_THAT_UNREGISTER_DEVICE = ['account_deleted', 'device_revoked'];
  * - isLocked: a patient is signed in and has not entered the PIN yet.
  * - signOutCode: why the server ended the last sign-in.
  */
-export const loadAccount = async ({services, deviceId, isPinRequired}) => {
+export const loadAccount = async ({services, deviceId, preferences}) => {
   const secretStore = openSecretStore(services.secureStorage);
   const publicApi = createClient({httpOptions: services.httpOptions, deviceId});
   const {getState, setState, subscribe} = createObservable({
@@ -33,6 +29,7 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     signOutCode: null,
   });
   const updateState = changes => setState({...getState(), ...changes});
+  let pendingRevocation = null;
 
   const applyRefusal = async (userId, code) => {
     if (code === 'account_deleted') {
@@ -43,12 +40,10 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
       getState().registration?.user.id === userId
     ) {
       await secretStore.removeValues(['registration']);
-      await removePin(secretStore, userId);
       updateState({registration: null, signOutCode: code});
     }
   };
 
-  /** Clears the tokens, the cache and exported files. Queued uploads and drafts stay. */
   const disconnect = async (signOutCode = null) => {
     const {user, connection} = getState();
     if (!connection) {
@@ -56,16 +51,8 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     }
     connection.close();
     updateState({user: null, connection: null, isLocked: false, signOutCode});
-    await secretStore.removeValues(['credentials']);
-    await openAccountStore(
-      services.storage,
-      user.id,
-      'cache',
-    ).removeAllValues();
+    await removeSignInData(services, user);
     await applyRefusal(user.id, signOutCode);
-    if (user.role === 'therapist') {
-      await services.sharing.removeSharedFiles();
-    }
   };
 
   const storeCredentials = () => {
@@ -106,65 +93,54 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     });
   };
 
-  const signIn = async ({user: serverUser, ...tokens}) => {
+  /** A patient's `pin` is stored, so that it can unlock the app offline. */
+  const signIn = async ({user: serverUser, ...tokens}, pin) => {
     const user = mergeUser(getState().registration?.user, serverUser);
     const credentials = {...tokens, user};
     await disconnect();
+    if (pin) {
+      await storePin(secretStore, user.id, pin);
+    }
     await secretStore.writeValue('credentials', credentials);
     connect(credentials, false);
   };
 
-  const signOut = async () => {
-    // Offline, the tokens cannot be revoked, but they still leave the device.
-    await Promise.allSettled([authApi.revokeTokens(getState().connection.api)]);
-    await disconnect();
-  };
-
-  /** The secret is stored before it is sent, so a lost response can be retried. */
-  const getPendingSecret = async () => {
-    const deviceSecret =
-      (await secretStore.readValue('pendingSecret')) ?? createUuid();
-    await secretStore.writeValue('pendingSecret', deviceSecret);
-    return deviceSecret;
+  const signOut = () => {
+    const credentials = getState().connection.getCredentials();
+    pendingRevocation = revokeCredentials(publicApi, credentials);
+    return disconnect();
   };
 
   const checkInvite = async code =>
     authApi.checkInvite(publicApi, {
       code,
-      deviceSecret: await getPendingSecret(),
+      deviceSecret: await loadPendingSecret(secretStore),
     });
 
   const redeemInvite = async ({code, pin}) => {
-    const deviceSecret = await getPendingSecret();
-    const credentials = await authApi.redeemInvite(publicApi, {
-      code,
-      deviceSecret,
-      pin,
-    });
-    const registration = {user: credentials.user, deviceSecret};
-    await storePin(secretStore, credentials.user.id, pin);
-    await secretStore.writeValue('registration', registration);
-    await secretStore.removeValues(['pendingSecret']);
-    await signIn(credentials);
-    updateState({registration});
+    const deviceSecret = await loadPendingSecret(secretStore);
+    const fields = {code, deviceSecret, pin};
+    const credentials = await authApi.redeemInvite(publicApi, fields);
+    if (getState().registration?.user.id !== credentials.user.id) {
+      await preferences.resetPatientPreferences();
+    }
+    await storeRegistration({user: credentials.user, deviceSecret});
+    await signIn(credentials, pin);
+    await removePendingSecret(secretStore);
   };
 
-  /** Unlocks a signed-in patient offline, or signs a signed-out one in again. */
-  const submitPin = async pin => {
+  const unlockApp = async pin => {
+    await verifyPin(secretStore, getState().user.id, pin);
+    updateState({isLocked: false});
+  };
+
+  const signInWithPin = async pin => {
     const {user, deviceSecret} = getState().registration;
-    await verifyPin(secretStore, user.id, pin);
-    if (getState().isLocked) {
-      updateState({isLocked: false});
-      return;
-    }
+    const fields = {userId: user.id, deviceSecret, pin};
+    // A revocation that arrived later would revoke the new tokens too.
+    await pendingRevocation;
     try {
-      await signIn(
-        await authApi.signInWithPin(publicApi, {
-          userId: user.id,
-          deviceSecret,
-          pin,
-        }),
-      );
+      await signIn(await authApi.signInWithPin(publicApi, fields), pin);
     } catch (error) {
       await applyRefusal(user.id, error.code);
       throw error;
@@ -173,6 +149,7 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
 
   const storedCredentials = await secretStore.readValue('credentials');
   if (storedCredentials) {
+    const {isPinRequired} = preferences.getState();
     connect(
       storedCredentials,
       isPinRequired && storedCredentials.user.role === 'patient',
@@ -187,7 +164,8 @@ export const loadAccount = async ({services, deviceId, isPinRequired}) => {
     signOut,
     checkInvite,
     redeemInvite,
-    submitPin,
+    submitPin: pin =>
+      getState().isLocked ? unlockApp(pin) : signInWithPin(pin),
     ...createUserSync({getState, storeUser}),
   };
 };

@@ -1,10 +1,11 @@
-import {loadAccount} from './account';
+import {loadDevice} from './device';
 import {
   buildRefusal,
+  createFakeHttpOptions,
   createFakeServices,
   createFakeStorage,
 } from '../../testing/fakeServices';
-import {loadInstallation, openAccountStore} from '../storage/stores';
+import {openAccountStore} from '../storage/stores';
 
 jest.useFakeTimers();
 
@@ -14,10 +15,7 @@ const grantCredentials = () => [
   {accessToken: 'access', refreshToken: 'refresh', user},
 ];
 
-const startApp = async services => {
-  const {deviceId} = await loadInstallation(services);
-  return loadAccount({services, deviceId, isPinRequired: true});
-};
+const startApp = async services => (await loadDevice(services)).account;
 
 const signInPatient = async routes => {
   const services = createFakeServices({
@@ -98,6 +96,81 @@ it('signs in again by PIN after sign-out', async () => {
   await account.submitPin('1234');
 
   expect(account.getState().user).toEqual(user);
+});
+
+it('removes the supervised patient at sign-out', async () => {
+  const services = createFakeServices();
+  const account = await startApp(services);
+  await account.signIn({user: {id: 'therapist-1', role: 'therapist'}});
+  const store = openAccountStore(
+    services.storage,
+    'therapist-1',
+    'supervision',
+  );
+  await store.writeValue('current', {profile: {displayName: 'Rosa Marín'}});
+
+  await account.signOut();
+
+  expect(await store.listValues()).toEqual([]);
+});
+
+it('unlocks offline after a sign-in by PIN', async () => {
+  const {account, services} = await signInPatient({
+    'POST /auth/pin': grantCredentials,
+  });
+  await account.signOut();
+  await account.submitPin('1234');
+  const restartedAccount = await startApp({
+    ...services,
+    httpOptions: createFakeHttpOptions({}),
+  });
+
+  await restartedAccount.submitPin('1234');
+
+  expect(restartedAccount.getState().isLocked).toBe(false);
+});
+
+describe('while the revocation gets no response', () => {
+  const holdRequest = () => new Promise(() => {});
+
+  it('signs out at once', async () => {
+    const {account, services} = await signInPatient({
+      'POST /auth/logout': holdRequest,
+    });
+
+    await account.signOut();
+
+    expect((await startApp(services)).getState().user).toBeNull();
+  });
+
+  it('requests no tokens that it would revoke', async () => {
+    const handlePin = jest.fn(grantCredentials);
+    const {account} = await signInPatient({
+      'POST /auth/logout': holdRequest,
+      'POST /auth/pin': handlePin,
+    });
+    await account.signOut();
+
+    account.submitPin('1234');
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(handlePin).not.toHaveBeenCalled();
+  });
+});
+
+it('revokes the tokens even if the access token has expired', async () => {
+  const handleLogout = jest
+    .fn(() => [204, ''])
+    .mockReturnValueOnce(buildRefusal(401, 'token_expired'));
+  const {account} = await signInPatient({
+    'POST /auth/logout': handleLogout,
+    'POST /auth/refresh': grantCredentials,
+  });
+
+  await account.signOut();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(handleLogout).toHaveLastReturnedWith([204, '']);
 });
 
 it('erases the data of a deleted account', async () => {

@@ -1,10 +1,9 @@
-import {loadAccount} from './account';
+import {loadDevice} from './device';
 import {createFakeServices} from '../../testing/fakeServices';
 
 jest.useFakeTimers();
 
-const startApp = services =>
-  loadAccount({services, deviceId: 'device-1', isPinRequired: true});
+const startApp = async services => (await loadDevice(services)).account;
 
 const signInPatient = async () => {
   const serverUser = {

@@ -24,7 +24,7 @@ export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
 
   const reportRefusal = async error => {
     if (error.status === 401 && !isClosed) {
-      await onRefusal(error.code);
+      await onRefusal?.(error.code);
     }
     throw error;
   };
@@ -40,7 +40,7 @@ export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
       requireOpen,
       reportRefusal,
     );
-    await onRefresh(tokens);
+    await onRefresh?.(tokens);
   };
 
   /** Renews the tokens. Concurrent callers share one request. */

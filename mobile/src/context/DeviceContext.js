@@ -8,19 +8,9 @@ import {
 } from 'react';
 
 import {useServices} from './ServicesContext';
-import {loadAccount} from '../account/account';
-import {loadPreferences} from '../storage/preferences';
-import {loadInstallation} from '../storage/stores';
+import {loadDevice} from '../account/device';
 
 const DeviceContext = createContext(null);
-
-const loadDevice = async services => {
-  const {deviceId} = await loadInstallation(services);
-  const preferences = await loadPreferences(services.storage);
-  const {isPinRequired} = preferences.getState();
-  const account = await loadAccount({services, deviceId, isPinRequired});
-  return {preferences, account};
-};
 
 /** Reads the account and the preferences from storage, then renders `children`. */
 export const DeviceProvider = ({ErrorScreen, children}) => {

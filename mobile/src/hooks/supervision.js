@@ -79,14 +79,13 @@ export const useEndSupervision = () => {
   });
 };
 
-/** For a forgotten PIN. Sign-out comes first, so the password guards the unlocked app. */
+/** For a forgotten PIN. Sign-out ends the supervision, and the password guards the app. */
 export const useSignOutOfSupervision = () => {
-  const {userId, store, secretStore} = useSupervisionStores();
+  const {userId, secretStore} = useSupervisionStores();
   const {signOut} = useAccount();
   return useMutation({
     mutationFn: async () => {
       await signOut();
-      await store.removeAllValues();
       await removePin(secretStore, userId);
     },
   });

@@ -1,12 +1,16 @@
 import {createObservable} from './observable';
 import {openDeviceStore} from './stores';
 
-const DEFAULT_PREFERENCES = {
-  textScale: 1,
-  colorScheme: 'system',
+// These belong to the device's registered patient, and the next one must not inherit them.
+const DEFAULT_PATIENT_PREFERENCES = {
   isPinRequired: true,
   isReminderEnabled: true,
   reminderTime: '10:00',
+};
+const DEFAULT_PREFERENCES = {
+  textScale: 1,
+  colorScheme: 'system',
+  ...DEFAULT_PATIENT_PREFERENCES,
 };
 
 export const loadPreferences = async storage => {
@@ -21,5 +25,12 @@ export const loadPreferences = async storage => {
     return store.writeValue('preferences', getState());
   };
 
-  return {getState, subscribe, updatePreferences};
+  // Without stored preferences nothing is written, so a full disk cannot block a first sign-in.
+  const resetPatientPreferences = async () => {
+    if (await store.readValue('preferences')) {
+      await updatePreferences(DEFAULT_PATIENT_PREFERENCES);
+    }
+  };
+
+  return {getState, subscribe, updatePreferences, resetPatientPreferences};
 };
