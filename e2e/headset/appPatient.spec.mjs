@@ -15,6 +15,8 @@ import {
 } from '../support/headsetApi.mjs';
 import {answerRating, rateSession} from '../support/player.mjs';
 
+const PAINFUL_STOP = {durationSec: 8, isPainful: true};
+
 test.beforeEach(async ({page, therapist, patient}) => {
   await publishPlan(therapist, patient, [HEADSET_ITEM]);
   await signInPatient(page, patient);
@@ -71,15 +73,46 @@ test('pain in the first seconds raises an alert', async ({page, therapist}) => {
   const headset = await pairHeadset(therapist);
   await sendHeadsetJob(page);
 
-  await headset.finishJob(await headset.pollJob(), {
-    durationSec: 8,
-    isPainful: true,
-  });
+  await headset.finishJob(await headset.pollJob(), PAINFUL_STOP);
   await answerRating(page, 'Did it hurt?', 8);
 
   await expect
     .poll(() => therapist.api.get('/pain-alerts'))
     .toMatchObject({results: [{pain: 8}]});
+});
+
+test('a painful stop can be rated after the app closed on the ratings', async ({
+  page,
+  therapist,
+}) => {
+  const headset = await pairHeadset(therapist);
+  await sendHeadsetJob(page);
+  await headset.finishJob(await headset.pollJob(), PAINFUL_STOP);
+  await expect(getHeading(page, 'Did it hurt?')).toBeVisible();
+  await page.reload();
+  await submitPin(page);
+
+  await tapButton(page, /Rate your headset exercise/);
+  await answerRating(page, 'Did it hurt?', 8);
+
+  await expect
+    .poll(() => therapist.api.get('/pain-alerts'))
+    .toMatchObject({results: [{pain: 8}]});
+});
+
+test('a painful stop with mild pain is rated only once', async ({
+  page,
+  therapist,
+}) => {
+  const headset = await pairHeadset(therapist);
+  await sendHeadsetJob(page);
+  await headset.finishJob(await headset.pollJob(), PAINFUL_STOP);
+
+  await answerRating(page, 'Did it hurt?', 2);
+  await tapButton(page, 'Back');
+
+  await expect(getHeading(page, 'Hello, Rosa')).toBeVisible();
+  await expect(getButton(page, /Rate your headset exercise/)).toBeHidden();
 });
 
 test('Do on tablet cancels the job and starts the player', async ({

@@ -6,14 +6,13 @@ import {UNCACHED_QUERY_OPTIONS} from './headsets';
 import * as jobsApi from '../api/headsetJobs';
 import {useApi} from '../context/DeviceContext';
 import {useQueuedUploads} from '../context/SyncContext';
+import {queryKeys} from '../sync/queryKeys';
 import {
   buildRatingsInput,
   isJobOpen,
   needsRatings,
 } from '../therapy/headsetJobs';
-import {isLongEnough} from '../therapy/sessions';
 
-const JOBS_KEY = ['headsetJobs'];
 const JOB_POLL_INTERVAL_MS = 2000;
 const PENDING_POLL_INTERVAL_MS = 5000;
 const AGE_TICK_INTERVAL_MS = 250;
@@ -29,7 +28,7 @@ export const usePendingJobs = ({patientId, exerciseId}) => {
     isJobOpen(job) || (needsRatings(job) && !queuedIds.includes(job.id));
   return useQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    queryKey: [...JOBS_KEY, 'pending', {patientId, exerciseId}],
+    queryKey: [...queryKeys.headsetJobs, 'pending', {patientId, exerciseId}],
     queryFn: () => jobsApi.listPendingJobs(api, {patientId, exerciseId}),
     select: page => page.results.filter(isPending),
     refetchInterval: ({state}) =>
@@ -42,7 +41,7 @@ export const useJob = initialJob => {
   const api = useApi();
   return useQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    queryKey: [...JOBS_KEY, initialJob.id],
+    queryKey: [...queryKeys.headsetJobs, initialJob.id],
     queryFn: () => jobsApi.getJob(api, initialJob.id),
     initialData: initialJob,
     // A late result still completes a job that timed out.
@@ -83,7 +82,7 @@ const useJobMutation = sendRequest => {
     mutationFn: variables => sendRequest(api, variables),
     // Not awaited, so the caller moves on before the refetch changes its screen.
     onSettled: () => {
-      queryClient.invalidateQueries({queryKey: JOBS_KEY});
+      queryClient.invalidateQueries({queryKey: queryKeys.headsetJobs});
     },
   });
 };
@@ -104,13 +103,19 @@ export const useSendJob = ({planItem, level, durationSec}) => {
 
 export const useCancelJob = () => useJobMutation(jobsApi.cancelJob);
 
+/**
+ * Returns `acknowledgeResult(jobId)`, for a result that leads to no upload. If
+ * it fails, the job stays pending and is offered again.
+ */
+export const useAcknowledgeResult = () =>
+  useJobMutation(jobsApi.acknowledgeResult).mutate;
+
 /** Returns `takeResult(job)`, which returns {draft, isPainful} for a done job. */
 export const useTakeResult = () => {
-  // If this fails, the job stays pending and is offered again.
-  const {mutate: acknowledgeResult} = useJobMutation(jobsApi.acknowledgeResult);
+  const acknowledgeResult = useAcknowledgeResult();
   return job => {
-    // A longer result stays pending until its session reaches the server.
-    if (!isLongEnough(job.result)) {
+    // Any other result stays pending until it is rated, in case the app closes.
+    if (!needsRatings(job)) {
       acknowledgeResult(job.id);
     }
     return buildRatingsInput(job);

@@ -4,8 +4,8 @@ import {usePagedQuery} from './usePagedQuery';
 import * as headsetsApi from '../api/headsets';
 import {useApi} from '../context/DeviceContext';
 import {useServices} from '../context/ServicesContext';
+import {queryKeys} from '../sync/queryKeys';
 
-const HEADSETS_KEY = ['headsets'];
 const LIST_POLL_INTERVAL_MS = 15000;
 const PAIRING_POLL_INTERVAL_MS = 2000;
 
@@ -18,7 +18,7 @@ export const useHeadsetClientUrl = () =>
 
 export const useHeadsets = ({isPolling}) =>
   usePagedQuery({
-    queryKey: [...HEADSETS_KEY, 'list'],
+    queryKey: [...queryKeys.headsets, 'list'],
     listRows: headsetsApi.listHeadsets,
     // A headset that is switched off causes no live event.
     refetchInterval: isPolling && LIST_POLL_INTERVAL_MS,
@@ -29,7 +29,7 @@ export const useAvailableHeadsets = patientId => {
   const api = useApi();
   return useQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    queryKey: [...HEADSETS_KEY, 'available', patientId],
+    queryKey: [...queryKeys.headsets, 'available', patientId],
     queryFn: () => headsetsApi.listHeadsets(api, {availableTo: patientId}),
     select: ({results}) => [
       ...results.filter(headset => headset.lentToId),
@@ -44,7 +44,7 @@ export const usePairingHeadset = headset => {
   const api = useApi();
   return useQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    queryKey: [...HEADSETS_KEY, 'pairing', headset.id],
+    queryKey: [...queryKeys.headsets, 'pairing', headset.id],
     queryFn: () => headsetsApi.getHeadset(api, headset.id),
     initialData: headset,
     refetchInterval: ({state}) =>
@@ -56,7 +56,7 @@ const useHeadsetMutation = sendRequest => {
   const api = useApi();
   const queryClient = useQueryClient();
   const refreshHeadsets = () =>
-    queryClient.invalidateQueries({queryKey: HEADSETS_KEY});
+    queryClient.invalidateQueries({queryKey: queryKeys.headsets});
   return useMutation({
     mutationFn: variables => sendRequest(api, variables),
     onSuccess: refreshHeadsets,

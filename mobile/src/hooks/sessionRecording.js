@@ -1,12 +1,13 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import moment from 'moment';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
+import {useAcknowledgeResult} from './headsetJobs';
 import {useRemoveAllVideos} from './videos';
 import {useSync} from '../context/SyncContext';
 import {getLocalDate} from '../schedule/dates';
-import {isHighPain, isLongEnough} from '../therapy/sessions';
+import {isHighPain, isLongEnough, isRateable} from '../therapy/sessions';
 
 const CHECKPOINTS_KEY = ['checkpoints'];
 
@@ -26,10 +27,13 @@ export const useSessionCheckpoint = ({profile, planItem, level}) => {
     startedAt: moment().toISOString(true),
     localDate: getLocalDate(),
   }));
+  const latestDraft = useRef(identity);
 
-  return ({durationSec, metrics}) => {
-    const draft = {...identity, durationSec, metrics};
-    if (isLongEnough(draft)) {
+  return progress => {
+    // The player's last checkpoint follows its finish, and must not drop `isPainful`.
+    const draft = {...latestDraft.current, ...progress};
+    latestDraft.current = draft;
+    if (isRateable(draft)) {
       // A failed checkpoint must not interrupt the exercise. Saving reports a full disk.
       Promise.allSettled([checkpointStore.writeValue(draft.id, draft)]);
     }
@@ -42,13 +46,10 @@ export const useSessionCheckpoint = ({profile, planItem, level}) => {
  * It reads them on mount only, so a running session is not among them.
  */
 export const useInterruptedSessions = () => {
-  const {checkpointStore} = useSync();
+  const {listInterruptedDrafts} = useSync();
   const {data: drafts = []} = useQuery({
     queryKey: CHECKPOINTS_KEY,
-    queryFn: async () =>
-      (await checkpointStore.listValues())
-        .filter(isLongEnough)
-        .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt)),
+    queryFn: listInterruptedDrafts,
     persister: undefined,
     refetchOnMount: 'always',
     refetchOnReconnect: false,
@@ -64,6 +65,7 @@ export const useInterruptedSessions = () => {
 export const useSaveSession = () => {
   const {queryClient, queue, scheduler, checkpointStore} = useSync();
   const removeAllVideos = useRemoveAllVideos();
+  const acknowledgeResult = useAcknowledgeResult();
 
   // Storage errors do not name a full disk reliably, so any failure frees space once.
   const enqueueUpload = (kind, session) =>
@@ -78,9 +80,13 @@ export const useSaveSession = () => {
         await enqueueUpload('session', session);
       } else if (isHighPain(session)) {
         await enqueueUpload('painAlert', session);
+      } else if (session.device === 'headset') {
+        acknowledgeResult(session.id);
+      } else {
+        // A failure must not keep the patient from Help. The draft is then offered again.
+        await Promise.allSettled([checkpointStore.removeValues([session.id])]);
       }
       scheduler.requestFlush();
-      await checkpointStore.removeValues([session.id]);
       await queryClient.invalidateQueries({
         queryKey: CHECKPOINTS_KEY,
         refetchType: 'all',

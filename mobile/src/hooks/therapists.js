@@ -2,12 +2,13 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import * as therapistsApi from '../api/therapists';
 import {useApi} from '../context/DeviceContext';
+import {queryKeys} from '../sync/queryKeys';
 
 /** `data` is every therapist of the clinic: active ones first, then by name. */
 export const useTherapists = () => {
   const api = useApi();
   return useQuery({
-    queryKey: ['therapists'],
+    queryKey: queryKeys.therapists,
     queryFn: () => therapistsApi.listTherapists(api),
   });
 };
@@ -17,7 +18,7 @@ const useTherapistMutation = sendRequest => {
   const api = useApi();
   const queryClient = useQueryClient();
   const refreshTherapists = () =>
-    queryClient.invalidateQueries({queryKey: ['therapists']});
+    queryClient.invalidateQueries({queryKey: queryKeys.therapists});
 
   return useMutation({
     mutationFn: variables => sendRequest(api, variables),

@@ -60,6 +60,10 @@ it.each([
   },
 );
 
+it('shows the active plan on a device whose date precedes it', () => {
+  expect(buildToday(buildTherapyRecord(), '2000-01-01').items).toHaveLength(1);
+});
+
 it('continues a stopped item with the remaining time', () => {
   expect(
     getSessionDurationSec(buildTodayAfterSessions([240]), buildPlanItem()),

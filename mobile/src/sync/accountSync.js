@@ -6,26 +6,21 @@ import {createUploadQueue} from './uploadQueue';
 import {uploadPainAlert} from '../api/painAlerts';
 import {uploadSession} from '../api/sessions';
 import {openAccountStore} from '../storage/stores';
+import {isRateable} from '../therapy/sessions';
 
 const UPLOADERS = {session: uploadSession, painAlert: uploadPainAlert};
 
 /** Connects the cache, the upload queue and the stores of one signed-in account. */
 export const createAccountSync = ({storage, userId, api}) => {
   const openStore = area => openAccountStore(storage, userId, area);
-  const {queryClient, persister} = createQueryCache(openStore('cache'));
+  const {queryClient, updateStoredQuery} = createQueryCache(openStore('cache'));
+  const checkpointStore = openStore('checkpoints');
 
-  const moveUploadsToCache = async uploads => {
-    const queryKey = queryKeys.therapyRecord;
-    if (queryClient.getQueryData(queryKey)) {
-      await queryClient.cancelQueries({queryKey});
-      queryClient.setQueryData(queryKey, record =>
-        addUploadsToRecord(record, uploads),
-      );
-      // The server has the records, so a full disk must not keep them queued.
-      await Promise.allSettled([
-        persister.persistQueryByKey(queryKey, queryClient),
-      ]);
-    }
+  const completeUploads = async uploads => {
+    await updateStoredQuery(queryKeys.therapyRecord, record =>
+      addUploadsToRecord(record, uploads),
+    );
+    await checkpointStore.removeValues(uploads.map(({record}) => record.id));
     const patientIds = new Set(uploads.map(upload => upload.record.patientId));
     patientIds.forEach(patientId => invalidatePatient(queryClient, patientId));
   };
@@ -33,14 +28,24 @@ export const createAccountSync = ({storage, userId, api}) => {
   const queue = createUploadQueue({
     store: openStore('uploads'),
     uploadEntry: entry => UPLOADERS[entry.kind](api, entry.body),
-    onUploaded: moveUploadsToCache,
+    onUploaded: completeUploads,
   });
+
+  /** Returns the checkpoints that are not rated yet, oldest first. A rated one stays until its upload. */
+  const listInterruptedDrafts = async () => {
+    await queue.loadEntries();
+    const queuedIds = queue.getState().map(entry => entry.body.id);
+    return (await checkpointStore.listValues())
+      .filter(draft => isRateable(draft) && !queuedIds.includes(draft.id))
+      .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
+  };
 
   return {
     queryClient,
     queue,
     scheduler: createFlushScheduler(queue.flushUploads),
-    checkpointStore: openStore('checkpoints'),
+    checkpointStore,
+    listInterruptedDrafts,
     draftStore: openStore('drafts'),
   };
 };

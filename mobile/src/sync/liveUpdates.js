@@ -7,14 +7,18 @@ const ALL_PATIENTS_KEYS = [
   queryKeys.patientLists,
   queryKeys.therapyRecord,
 ];
-const HEADSET_KEYS = [['headsets'], ['headsetJobs']];
+const HEADSET_KEYS = [queryKeys.headsets, queryKeys.headsetJobs];
 
 const STALE_KEYS_BY_EVENT_TYPE = {
   // Any event may have been missed while the socket was closed.
-  'connection.ready': [...ALL_PATIENTS_KEYS, ...HEADSET_KEYS, ['therapists']],
+  'connection.ready': [
+    ...ALL_PATIENTS_KEYS,
+    ...HEADSET_KEYS,
+    queryKeys.therapists,
+  ],
   // A therapist's row counts their patients.
-  'patient.changed': [['therapists']],
-  'therapist.changed': [['therapists']],
+  'patient.changed': [queryKeys.therapists],
+  'therapist.changed': [queryKeys.therapists],
   'headset.changed': HEADSET_KEYS,
   'headsetJob.changed': HEADSET_KEYS,
 };

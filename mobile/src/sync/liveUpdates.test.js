@@ -11,8 +11,8 @@ const OBSERVED_KEYS = [
   getPatientKey('2', 'sessions'),
   queryKeys.patientLists,
   queryKeys.exercises,
-  ['headsets'],
-  ['headsetJobs', '3'],
+  queryKeys.headsets,
+  [...queryKeys.headsetJobs, '3'],
 ];
 
 const listRefetchedKeys = events => {

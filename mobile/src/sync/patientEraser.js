@@ -1,16 +1,22 @@
 import {getDraftNames} from './draftNames';
 import {getStoredQueryName} from './queryCache';
 import {getKeyPatientId, getPatientKey, queryKeys} from './queryKeys';
+import {flattenPages} from '../api/paging';
 
-const isPatientList = ({queryKey}) => queryKey[0] === queryKeys.patientLists[0];
+const listRows = ({state}) =>
+  state.data.pages ? flattenPages(state.data) : [];
 
 /** Returns the ids of the patients whose data the stored `query` holds. */
-const listQueryPatientIds = query =>
-  isPatientList(query)
-    ? (query.state.data.pages ?? []).flatMap(page =>
-        page.results.map(({id}) => id),
-      )
-    : [getKeyPatientId(query.queryKey)];
+const listQueryPatientIds = query => {
+  switch (query.queryKey[0]) {
+    case queryKeys.patientLists[0]:
+      return listRows(query).map(patient => patient.id);
+    case queryKeys.headsets[0]:
+      return listRows(query).map(headset => headset.lentToId);
+    default:
+      return [getKeyPatientId(query.queryKey)];
+  }
+};
 
 /** Removes deleted patients from a therapist's device. */
 export const createPatientEraser = ({
@@ -61,6 +67,7 @@ export const createPatientEraser = ({
     });
     await Promise.all([
       queryClient.resetQueries(patientFilter),
+      queryClient.resetQueries({queryKey: queryKeys.headsets}),
       queryClient.invalidateQueries(listFilter),
     ]);
   };

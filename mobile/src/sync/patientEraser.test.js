@@ -17,7 +17,7 @@ const createDevice = () => {
   const queue = createUploadQueue({
     store: openAccountStore(storage, 'maya', 'uploads'),
   });
-  const {queryClient, persister} = createQueryCache(cacheStore);
+  const {queryClient, updateStoredQuery} = createQueryCache(cacheStore);
   const sharing = {removeSharedFiles: jest.fn()};
   return {
     ...createPatientEraser({
@@ -36,7 +36,7 @@ const createDevice = () => {
       draftStore.writeValue(getDraftNames(patientId).plan, {patientId}),
     storeQuery: (queryKey, data = {}) => {
       queryClient.setQueryData(queryKey, data);
-      return persister.persistQueryByKey(queryKey, queryClient);
+      return updateStoredQuery(queryKey, () => data);
     },
   };
 };
@@ -49,6 +49,17 @@ it('removes the queries, lists and drafts that hold the patient', async () => {
     pages: [{results: [{id: 'rosa'}]}],
   });
   await device.storeDraft('rosa');
+
+  await device.erasePatient('rosa');
+
+  expect(await device.storage.getAllKeys()).toEqual([]);
+});
+
+it('removes the headset list that names the patient in a loan', async () => {
+  const device = createDevice();
+  await device.storeQuery([...queryKeys.headsets, 'list'], {
+    pages: [{results: [{id: 'headset-1', lentToId: 'rosa'}]}],
+  });
 
   await device.erasePatient('rosa');
 

@@ -1,5 +1,5 @@
 import {experimental_createQueryPersister as createQueryPersister} from '@tanstack/query-persist-client-core';
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, hashKey} from '@tanstack/react-query';
 
 const STALE_TIME_MS = 5000;
 const STORAGE_PREFIX = 'query';
@@ -38,6 +38,23 @@ export const createQueryCache = store => {
     maxAge: Infinity,
     refetchOnRestore: 'always',
   });
+  const queryClient = createQueryClient(persister.persisterFn);
 
-  return {queryClient: createQueryClient(persister.persisterFn), persister};
+  /** Applies `updateData` to a query in memory and on disk, even if no screen has restored it yet. */
+  const updateStoredQuery = async (queryKey, updateData) => {
+    const storedData =
+      queryClient.getQueryData(queryKey) ??
+      (await persister.retrieveQuery(hashKey(queryKey)));
+    if (storedData === undefined) {
+      return;
+    }
+    await queryClient.cancelQueries({queryKey});
+    queryClient.setQueryData(queryKey, data => updateData(data ?? storedData));
+    // The server has the data, so a full disk loses nothing.
+    await Promise.allSettled([
+      persister.persistQueryByKey(queryKey, queryClient),
+    ]);
+  };
+
+  return {queryClient, updateStoredQuery};
 };

@@ -2,6 +2,9 @@ export const queryKeys = {
   exercises: ['exercises'],
   therapyRecord: ['therapyRecord'],
   patientLists: ['patientLists'],
+  therapists: ['therapists'],
+  headsets: ['headsets'],
+  headsetJobs: ['headsetJobs'],
 };
 
 /** Returns the key of a patient, or of one of their resources. */

@@ -7,7 +7,8 @@ const isEntry = value =>
 
 /**
  * Returns the durable queue of one account. Its state is the list of entries,
- * each {kind, body, queuedAt, rejectionCode?} and stored under `body.id`.
+ * each {kind, body, queuedAt} and stored under `body.id`. One that the server
+ * refuses gets `isRejected` in memory only, so each start tries it once more.
  *
  * `uploadEntry(entry)` resolves to the server's record. `onUploaded(uploads)`
  * receives the {kind, record} pairs of a flush before they leave the queue, so
@@ -36,11 +37,6 @@ export const createUploadQueue = ({store, uploadEntry, onUploaded}) => {
     }
   };
 
-  const saveEntry = async entry => {
-    await store.writeValue(entry.body.id, entry);
-    mergeEntries([entry]);
-  };
-
   const removeEntries = async ids => {
     await store.removeValues(ids);
     setState(omitEntries(ids));
@@ -54,11 +50,21 @@ export const createUploadQueue = ({store, uploadEntry, onUploaded}) => {
   };
 
   /** Resolves once the entry is on disk. */
-  const enqueueUpload = (kind, body) =>
-    saveEntry({kind, body, queuedAt: Date.now()});
+  const enqueueUpload = async (kind, body) => {
+    const entry = {kind, body, queuedAt: Date.now()};
+    await store.writeValue(body.id, entry);
+    mergeEntries([entry]);
+  };
 
   const listPendingEntries = () =>
-    getState().filter(entry => !entry.rejectionCode);
+    getState().filter(entry => !entry.isRejected);
+
+  const markRejected = id =>
+    setState(
+      getState().map(entry =>
+        entry.body.id === id ? {...entry, isRejected: true} : entry,
+      ),
+    );
 
   const uploadPendingEntries = async () => {
     const uploads = [];
@@ -70,7 +76,7 @@ export const createUploadQueue = ({store, uploadEntry, onUploaded}) => {
         }
       } catch (error) {
         if (error.isPermanent) {
-          await saveEntry({...entry, rejectionCode: error.code});
+          markRejected(entry.body.id);
         } else if (error.status !== 500) {
           // A 500 may concern this entry alone. Any other failure would repeat.
           break;
@@ -93,11 +99,7 @@ export const createUploadQueue = ({store, uploadEntry, onUploaded}) => {
 
   /** Makes the entries that the server rejected pending again. */
   const clearRejections = () =>
-    Promise.all(
-      getState()
-        .filter(entry => entry.rejectionCode)
-        .map(entry => saveEntry({...entry, rejectionCode: undefined})),
-    );
+    setState(getState().map(entry => ({...entry, isRejected: false})));
 
   return {
     getState,

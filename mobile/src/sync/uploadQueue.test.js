@@ -98,6 +98,28 @@ it('does not retry a rejected entry by itself', async () => {
   expect(await queue.flushUploads()).toBe(0);
 });
 
+it('tries a rejected entry again after a restart', async () => {
+  const storage = createFakeStorage();
+  const uploadEntry = failFirstEntry({status: 400, code: 'invalid_input'});
+  const queue = await openQueueWithTwoSessions({storage, uploadEntry});
+  await queue.flushUploads();
+
+  await openQueue({storage}).flushUploads();
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+it('uploads the entries after a rejected one while the disk is full', async () => {
+  const storage = createFakeStorage();
+  const uploadEntry = failFirstEntry({status: 400, code: 'invalid_input'});
+  const queue = await openQueueWithTwoSessions({storage, uploadEntry});
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await queue.flushUploads();
+
+  expect(listIds(queue)).toEqual(['first']);
+});
+
 it('does not upload the entries of another account', async () => {
   const storage = createFakeStorage();
   const uploadEntry = jest.fn();

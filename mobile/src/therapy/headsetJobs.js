@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import {isLongEnough} from './sessions';
+import {isRateable} from './sessions';
 import {getLocalDate} from '../schedule/dates';
 
 export const PICKUP_TIMEOUT_SEC = 120;
@@ -8,7 +8,7 @@ export const PICKUP_TIMEOUT_SEC = 120;
 export const isJobOpen = ({state}) => state === 'queued' || state === 'running';
 
 export const needsRatings = ({state, result}) =>
-  state === 'done' && (isLongEnough(result) || result.isPainful);
+  state === 'done' && isRateable(result);
 
 /** Returns {draft, isPainful} for a done `job`. The draft has the job's id, so it is saved once. */
 export const buildRatingsInput = job => ({

@@ -4,6 +4,10 @@ const MIN_ALERT_PAIN = 7;
 export const isLongEnough = ({durationSec}) =>
   durationSec >= MIN_SESSION_DURATION_SEC;
 
+/** Tells whether an exercise's end leads to the ratings. A painful stop always does. */
+export const isRateable = ({durationSec, isPainful = false}) =>
+  isPainful || isLongEnough({durationSec});
+
 export const isHighPain = ({pain}) => pain >= MIN_ALERT_PAIN;
 
 /**
@@ -19,7 +23,7 @@ export const findPreviousSession = (sessions, session) =>
       Date.parse(candidate.startedAt) <= Date.parse(session.startedAt),
   );
 
-/** Returns whole minutes for display. Any saved session counts as at least 1. */
+/** Rounds a half minute up, so that the shortest session, 30 s, shows as 1. */
 export const convertToMinutes = durationSec => Math.round(durationSec / 60);
 
 /** Rounds a half minute down, so that done and remaining minutes add up to the plan's. */
