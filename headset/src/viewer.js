@@ -1,4 +1,11 @@
-import {Euler, Group, PerspectiveCamera, Scene, WebGLRenderer} from 'three';
+import {
+  Euler,
+  Group,
+  Matrix4,
+  PerspectiveCamera,
+  Scene,
+  WebGLRenderer,
+} from 'three';
 
 import {createFeedback} from './input/feedback';
 import {createHands} from './input/hands';
@@ -24,10 +31,11 @@ export const findMissingRequirement = async () => {
 };
 
 /** Moves `group` to the head and turns it the same way, but keeps it level. */
-const alignWithHead = (group, {position, orientation}) => {
-  group.position.copy(position);
-  group.quaternion.copy(orientation);
-  const yaw = new Euler().setFromQuaternion(group.quaternion, 'YXZ').y;
+const alignWithHead = (group, headTransform) => {
+  // Passing its DOMPoint to Vector3.copy would make V8 box numbers in every later copy.
+  const matrix = new Matrix4().fromArray(headTransform.matrix);
+  const yaw = new Euler().setFromRotationMatrix(matrix, 'YXZ').y;
+  group.position.setFromMatrixPosition(matrix);
   group.rotation.set(0, yaw, 0);
   group.updateMatrix();
 };
