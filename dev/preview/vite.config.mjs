@@ -41,6 +41,8 @@ export default defineConfig(({mode}) => ({
     mainFields: MAIN_FIELDS,
   },
   optimizeDeps: {
+    // Babel adds this import after Vite's scan, which would cause a reload.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       resolve: {extensions: EXTENSIONS},
       moduleTypes: {'.js': 'jsx'},
