@@ -51,10 +51,13 @@ if (!isInMemory) {
 printAddressesAndLogins();
 
 const {result} = concurrently(
-  Object.entries(commands).map(([name, command]) => ({name, command})),
+  Object.entries(commands).map(([name, command]) => ({
+    name,
+    command,
+    env: {PYTHONPATH: ROOT_DIRECTORY},
+  })),
   {
     cwd: ROOT_DIRECTORY,
-    env: {PYTHONPATH: ROOT_DIRECTORY},
     killOthersOn: ['failure'],
     prefixColors: 'auto',
   },

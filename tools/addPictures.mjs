@@ -19,7 +19,11 @@ for (const name of pictureNames) {
   if (!(name in collection.icons)) {
     throw new Error(`Fluent Emoji Flat has no picture named "${name}".`);
   }
-  pictures[name] = collection.icons[name].body;
+  // react-native-svg rejects a gradient offset without a leading zero.
+  pictures[name] = collection.icons[name].body.replaceAll(
+    'offset=".',
+    'offset="0.',
+  );
 }
 
 const sortedNames = Object.keys(pictures).sort();

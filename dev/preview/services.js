@@ -41,6 +41,7 @@ const doNothing = () => {};
 /** Returns browser stand-ins for mobile/src/services. */
 export const createPreviewServices = () => ({
   httpOptions: {baseURL: `${location.origin}/api`},
+  backButton: {subscribe: () => doNothing},
   connectivity,
   files,
   haptics: {playHit: doNothing, playSuccess: doNothing},
