@@ -1,13 +1,21 @@
-import {publishPlan} from './support/api.mjs';
+import {createPatient, listSessions, publishPlan} from './support/api.mjs';
 import {
   getButton,
   getHeading,
+  openTab,
   signInPatient,
   submitInviteCode,
   submitPin,
   tapButton,
 } from './support/app.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {playTappingSession} from './support/player.mjs';
+
+const signOut = async page => {
+  await openTab(page, 'Settings');
+  await tapButton(page, 'Sign out');
+  await tapButton(page.getByRole('dialog'), 'Sign out');
+};
 
 test('a code works in lower case with a hyphen', async ({page, patient}) => {
   const code = patient.inviteCode.toLowerCase();
@@ -82,4 +90,51 @@ test('archiving signs the patient out and says why', async ({
   await therapist.api.post(`/patients/${patient.id}/archive`);
 
   await expect(page.getByText('This account is closed')).toBeVisible();
+});
+
+test('a second patient does not inherit a PIN that was turned off', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  const henrik = await createPatient(therapist, {displayName: 'Henrik Berg'});
+  await signInPatient(page, patient);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', {name: 'Ask for my PIN at start'}).tap();
+  await signOut(page);
+  await tapButton(page, 'New code');
+  await submitInviteCode(page, henrik.inviteCode);
+  await submitPin(page, '5678');
+  await submitPin(page, '5678');
+  await expect(getHeading(page, 'Hello, Henrik')).toBeVisible();
+
+  await page.reload();
+
+  await expect(getButton(page, 'New code')).toBeVisible();
+});
+
+test("a therapist's sign-in keeps a locked patient's unsent session", async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await publishPlan(therapist, patient);
+  await signInPatient(page, patient);
+  await page.route('**/api/sessions', route => route.abort());
+  await playTappingSession(page);
+  await page.reload();
+
+  await tapButton(page, 'New code');
+  await tapButton(page, 'I am a therapist');
+  await page.getByLabel('E-mail').fill(therapist.email);
+  await page.getByLabel('Password', {exact: true}).fill(therapist.password);
+  await tapButton(page, 'Sign in');
+  await expect(getHeading(page, 'Patients')).toBeVisible();
+  await page.unroute('**/api/sessions');
+  await signOut(page);
+  await submitPin(page);
+
+  await expect
+    .poll(() => listSessions(therapist, patient))
+    .toMatchObject([{supervised: false}]);
 });
