@@ -2,10 +2,10 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import ActionTile from './ActionTile';
 import SpokenPrompt from './SpokenPrompt';
 import AppText from '../../components/AppText';
 import {useTheme} from '../../src/theme';
+import PillButton from '../shared/PillButton';
 
 /** Lets the patient confirm the repetitions of the set, or lower them first. */
 const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
@@ -37,7 +37,7 @@ const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
         style={
           neglectSide && !isShort ? styles.verticalStepper : styles.stepper
         }>
-        <ActionTile
+        <PillButton
           isIconOnly
           icon="remove"
           label={t('paced.confirmation.decrease')}
@@ -51,7 +51,7 @@ const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
           style={styles.count}>
           {t('paced.counter', {number: count, total: set.repetitionCount})}
         </AppText>
-        <ActionTile
+        <PillButton
           isIconOnly
           icon="add"
           label={t('paced.confirmation.increase')}
@@ -59,8 +59,8 @@ const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
           onTap={() => changeCount(count + 1)}
         />
       </View>
-      <ActionTile
-        isPrimary
+      <PillButton
+        variant="primary"
         icon="checkmark"
         label={t('paced.confirmation.confirm')}
         onTap={confirmCount}

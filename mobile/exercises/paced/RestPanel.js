@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import ActionTile from './ActionTile';
 import CountdownRing from './CountdownRing';
 import SpokenPrompt from './SpokenPrompt';
 import {useIsTablet} from './useIsTablet';
 import {Column} from '../../components/layout';
+import PillButton from '../shared/PillButton';
 import {useActiveTimeout} from '../shared/useActiveTimeout';
 
 // The skip button replaces the confirmation button, where a slow second tap may land.
@@ -42,7 +42,7 @@ const RestPanel = ({
           narration={narration}
         />
       </Column>
-      <ActionTile
+      <PillButton
         icon="play"
         label={t('paced.rest.skip')}
         disabled={!canSkip}

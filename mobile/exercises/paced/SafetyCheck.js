@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import ActionTile from './ActionTile';
 import SpokenPrompt from './SpokenPrompt';
 import Stage from './Stage';
 import StageLayout from './StageLayout';
 import AppText from '../../components/AppText';
 import {Column} from '../../components/layout';
 import Picture from '../../components/Picture';
+import PillButton from '../shared/PillButton';
 
 const CHECKS = [
   {name: 'chair', picture: 'chair'},
@@ -59,20 +59,20 @@ const SafetyCheck = ({area, narration, onInput, onPass}) => {
         />
       </Column>
       {hasFailed ? (
-        <ActionTile
+        <PillButton
           icon="refresh"
           label={t('paced.safety.retry')}
           onTap={() => setHasFailed(false)}
         />
       ) : (
         <>
-          <ActionTile
-            isPrimary
+          <PillButton
+            variant="primary"
             icon="checkmark"
             label={t('paced.safety.yes')}
             onTap={passCheck}
           />
-          <ActionTile
+          <PillButton
             icon="close"
             label={t('paced.safety.no')}
             onTap={() => setHasFailed(true)}

@@ -1,13 +1,13 @@
 import {pictureNaming} from 'exercise-core';
 import {useTranslation} from 'react-i18next';
 
-import CueButton from './CueButton';
 import NamingCues, {getSpokenCue} from './NamingCues';
 import PictureScene from './PictureScene';
 import {getSceneTone} from './scenes';
 import SelfRatedLayout from './SelfRatedLayout';
 import {useIsCompact} from './useIsCompact';
 import {getFeedbackKey, useSelfRatedTrial} from './useSelfRatedTrial';
+import PillButton from '../shared/PillButton';
 import TaskPrompt from '../shared/TaskPrompt';
 import {useNarration} from '../shared/useNarration';
 
@@ -46,7 +46,9 @@ const PictureNaming = props => {
       onRate={rateTrial}
       cueButtons={
         <>
-          <CueButton
+          <PillButton
+            isSecondary
+            fill
             icon="bulb-outline"
             label={t('speech.pictureNaming.hint')}
             disabled={isLocked || cue === 'wholeWord'}
@@ -54,7 +56,9 @@ const PictureNaming = props => {
               updateTrial({cueCount: cueCount + 1, isPremature: false})
             }
           />
-          <CueButton
+          <PillButton
+            isSecondary
+            fill
             icon="volume-high-outline"
             label={t('speech.listen')}
             disabled={isLocked}

@@ -2,7 +2,6 @@ import {readAloud} from 'exercise-core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import CueButton from './CueButton';
 import FittedText from './FittedText';
 import {getSceneTone} from './scenes';
 import SelfRatedLayout from './SelfRatedLayout';
@@ -10,6 +9,7 @@ import {useIsCompact} from './useIsCompact';
 import {getFeedbackKey, useSelfRatedTrial} from './useSelfRatedTrial';
 import {useTheme, useThemedStyles} from '../../src/theme';
 import Landscape from '../shared/Landscape';
+import PillButton from '../shared/PillButton';
 import TaskPrompt from '../shared/TaskPrompt';
 import {useNarration} from '../shared/useNarration';
 
@@ -43,7 +43,9 @@ const ReadAloud = props => {
       isCompact={isCompact}
       onRate={rateTrial}
       cueButtons={
-        <CueButton
+        <PillButton
+          isSecondary
+          fill
           icon="volume-high-outline"
           label={t('speech.listen')}
           disabled={isLocked}

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import CueButton from './CueButton';
 import FittedText from './FittedText';
 import {useThemedStyles} from '../../src/theme';
+import PillButton from '../shared/PillButton';
 
 const MAX_WIDTH_DP = 520;
 const WORD_FONT_SIZE = 52;
@@ -20,7 +20,8 @@ const WordCard = ({text, disabled, onListen}) => {
         maxFontSize={WORD_FONT_SIZE}
         style={styles.word}
       />
-      <CueButton
+      <PillButton
+        isSecondary
         isIconOnly
         icon="volume-high-outline"
         label={t('speech.listen')}

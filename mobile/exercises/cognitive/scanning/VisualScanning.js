@@ -2,11 +2,11 @@ import {visualScanning} from 'exercise-core';
 import {useTranslation} from 'react-i18next';
 
 import AnchorCue from './AnchorCue';
-import DoneButton from './DoneButton';
 import ScanItem from './ScanItem';
 import {useVisualScanning} from './useVisualScanning';
 import {useLayoutSize} from '../../../components/useLayoutSize';
 import BoardLayout from '../../shared/BoardLayout';
+import PillButton from '../../shared/PillButton';
 import PromptPill from '../../shared/PromptPill';
 import {getStimulusPicture, getStimulusScene} from '../stimulusScenes';
 
@@ -33,7 +33,16 @@ const VisualScanning = ({roundIndex, profile, ...exerciseProps}) => {
           <AnchorCue key={boardIndex} side={profile.neglectSide ?? 'left'} />
         )
       }
-      footer={<DoneButton disabled={disabled} onTap={endBoard} />}
+      footer={
+        <PillButton
+          variant="outline"
+          isSecondary
+          icon="checkmark-done"
+          label={t('cognitive.visualScanning.done')}
+          disabled={disabled}
+          onTap={endBoard}
+        />
+      }
       onBoardLayout={onBoardLayout}>
       {items.map(item => (
         <ScanItem
