@@ -2,8 +2,10 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import ErrorBoundary from './components/ErrorBoundary';
 import RootNavigator from './navigation/RootNavigator';
-import StartupErrorScreen from './screens/auth/StartupErrorScreen';
+import RenderErrorScreen from './screens/RenderErrorScreen';
+import StartupErrorScreen from './screens/StartupErrorScreen';
 import {AppearanceProvider} from './src/context/AppearanceProvider';
 import {DeviceProvider} from './src/context/DeviceContext';
 import {ServicesContext} from './src/context/ServicesContext';
@@ -14,13 +16,17 @@ const App = ({services}) => (
   <GestureHandlerRootView style={styles.root}>
     <SafeAreaProvider initialMetrics={services.initialWindowMetrics}>
       <ServicesContext value={services}>
-        <DeviceProvider ErrorScreen={StartupErrorScreen}>
-          <SyncProvider>
-            <AppearanceProvider>
-              <RootNavigator />
-            </AppearanceProvider>
-          </SyncProvider>
-        </DeviceProvider>
+        <ErrorBoundary ErrorScreen={StartupErrorScreen}>
+          <DeviceProvider ErrorScreen={StartupErrorScreen}>
+            <SyncProvider>
+              <AppearanceProvider>
+                <ErrorBoundary ErrorScreen={RenderErrorScreen}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </AppearanceProvider>
+            </SyncProvider>
+          </DeviceProvider>
+        </ErrorBoundary>
       </ServicesContext>
     </SafeAreaProvider>
   </GestureHandlerRootView>

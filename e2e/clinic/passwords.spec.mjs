@@ -1,5 +1,10 @@
 import {inviteTherapist} from '../support/api.mjs';
-import {getHeading, signInTherapist, tapButton} from '../support/app.mjs';
+import {
+  getHeading,
+  openTab,
+  signInTherapist,
+  tapButton,
+} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 import {waitForPasswordCode} from '../support/mail.mjs';
 
@@ -50,4 +55,21 @@ test('a reset signs this device in and the other one out', async ({
 
   await expect(getHeading(page, 'Patients')).toBeVisible();
   await expect(secondPage.getByText('You were signed out')).toBeVisible();
+});
+
+test('a signed-in therapist changes the password in Settings', async ({
+  page,
+  secondPage,
+  therapist,
+}) => {
+  await signInTherapist(page, therapist);
+  await openTab(page, 'Settings');
+
+  await tapButton(page, 'Change password');
+  await tapButton(page, 'Send me a code');
+  await getCodeField(page).fill(await waitForPasswordCode(therapist.email, 1));
+  await submitPassword(page, NEW_PASSWORD);
+
+  await expect(getHeading(page, 'Patients')).toBeVisible();
+  await signInTherapist(secondPage, {...therapist, password: NEW_PASSWORD});
 });

@@ -11,12 +11,15 @@ const AppText = ({
   color = 'text',
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }) => {
   const theme = useTheme();
   return (
     <Text
       android_hyphenationFrequency="normal"
+      // Unlike View, the native Text does not map aria-live.
+      accessibilityLiveRegion={liveRegion}
       {...textProps}
       style={[
         theme.typography[variant],

@@ -6,7 +6,7 @@ import {Row} from './layout';
 import {useTheme} from '../src/theme';
 
 const Badge = ({label, icon, tone = 'neutral'}) => {
-  const {tones, isPatient} = useTheme();
+  const {tones, isPatient, textScale} = useTheme();
   return (
     <Row
       gap={6}
@@ -15,7 +15,13 @@ const Badge = ({label, icon, tone = 'neutral'}) => {
         isPatient && styles.large,
         {backgroundColor: tones[tone].background},
       ]}>
-      {icon && <Icon name={icon} size={isPatient ? 20 : 14} color={tone} />}
+      {icon && (
+        <Icon
+          name={icon}
+          size={(isPatient ? 20 : 14) * textScale}
+          color={tone}
+        />
+      )}
       <AppText
         variant={isPatient ? 'label' : 'captionLabel'}
         color={tone}

@@ -31,6 +31,7 @@ const Button = ({
   const styles = useThemedStyles(createStyles);
   const color = LABEL_COLORS[variant];
   const iconSize = theme.isPatient ? 24 : 19;
+  const hasLargeLabel = theme.isPatient && !isSecondary && !theme.isCramped;
 
   return (
     <Touchable
@@ -51,7 +52,7 @@ const Button = ({
         icon && <Icon name={icon} size={iconSize} color={color} />
       )}
       <AppText
-        variant={theme.isPatient && !isSecondary ? 'heading' : 'label'}
+        variant={hasLargeLabel ? 'heading' : 'label'}
         color={color}
         align="center"
         style={styles.label}>
@@ -72,11 +73,11 @@ const createStyles = ({colors, tones, controlHeight, secondaryControlHeight}) =>
       justifyContent: 'center',
       gap: 8,
       minHeight: controlHeight,
-      paddingHorizontal: 18,
+      paddingHorizontal: 16,
       paddingVertical: 6,
       borderRadius: controlHeight / 2,
     },
-    secondary: {minHeight: secondaryControlHeight},
+    secondary: {gap: 6, minHeight: secondaryControlHeight},
     disabled: {opacity: 0.45},
     label: {flexShrink: 1},
     primary: {backgroundColor: colors.primary},

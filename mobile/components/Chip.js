@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import {useThemedStyles} from '../src/theme';
 
-/** A filter or a choice. `role` is radio for one of several, or checkbox. */
+/** A filter or a choice. `role` is radio for one of several, checkbox or button. */
 const Chip = ({label, icon, isSelected, role = 'radio', onPress}) => {
   const styles = useThemedStyles(createStyles);
   const color = isSelected ? 'background' : 'text';
@@ -18,7 +18,7 @@ const Chip = ({label, icon, isSelected, role = 'radio', onPress}) => {
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={17} color={color} />}
-        <AppText variant="control" color={color}>
+        <AppText variant="control" color={color} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -28,7 +28,8 @@ const Chip = ({label, icon, isSelected, role = 'radio', onPress}) => {
 
 const createStyles = ({colors, radii, secondaryControlHeight}) =>
   StyleSheet.create({
-    target: {paddingVertical: 4},
+    target: {maxWidth: '100%', paddingVertical: 4},
+    label: {flexShrink: 1},
     chip: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import Button from './Button';
 import Dialog from './Dialog';
@@ -20,7 +21,7 @@ const ConfirmDialog = ({
     <Dialog {...dialogProps}>
       {children}
       <ErrorBanner error={mutation?.error} />
-      <Column gap={8}>
+      <Column gap={8} style={styles.actions}>
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
@@ -37,5 +38,7 @@ const ConfirmDialog = ({
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({actions: {marginTop: 8}});
 
 export default ConfirmDialog;

@@ -1,9 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 
 import AppText from './AppText';
+import {useAnnouncement} from './useAnnouncement';
 import {useThemedStyles} from '../src/theme';
+import {useHiddenBackground} from '../src/theme/DialogBackground';
+
+const MAX_WIDTH_DP = 480;
 
 /**
  * A modal card, open while it is mounted. Pass `isDismissable={false}` while it
@@ -12,6 +22,10 @@ import {useThemedStyles} from '../src/theme';
 const Dialog = ({title, message, isDismissable = true, onClose, children}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  // On iOS, Paper applies maxWidth and maxHeight to an inner view only.
+  const width = Math.min(0.92 * useWindowDimensions().width, MAX_WIDTH_DP);
+  useHiddenBackground();
+  useAnnouncement(title);
 
   return (
     <Portal>
@@ -22,7 +36,8 @@ const Dialog = ({title, message, isDismissable = true, onClose, children}) => {
             dismissable={isDismissable}
             onDismiss={onClose}
             overlayAccessibilityLabel={t('common.close')}
-            contentContainerStyle={styles.card}>
+            style={styles.wrapper}
+            contentContainerStyle={[styles.card, {width}]}>
             <ScrollView
               role="dialog"
               aria-label={title}
@@ -44,11 +59,11 @@ const Dialog = ({title, message, isDismissable = true, onClose, children}) => {
 const createStyles = ({colors, radii}) =>
   StyleSheet.create({
     fill: {flex: 1},
+    wrapper: {paddingVertical: 16},
     card: {
       alignSelf: 'center',
-      width: '92%',
-      maxWidth: 480,
-      maxHeight: '92%',
+      flexShrink: 1,
+      maxHeight: '100%',
       borderRadius: radii.hero,
       backgroundColor: colors.surface,
     },

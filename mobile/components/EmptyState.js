@@ -5,13 +5,20 @@ import {Column} from './layout';
 import PictureTile from './PictureTile';
 import {useTheme} from '../src/theme';
 
+const getPictureSize = ({isPatient, isCramped}) => {
+  if (isCramped) {
+    return 96;
+  }
+  return isPatient ? 160 : 120;
+};
+
 /** A picture, what the situation is, and as `children` what to do next. */
 const EmptyState = ({picture, tone = 'primary', title, message, children}) => (
   <Column isCentered style={styles.container}>
     <PictureTile
       name={picture}
       tone={tone}
-      size={useTheme().isPatient ? 160 : 120}
+      size={getPictureSize(useTheme())}
       isRound
     />
     <AppText

@@ -1,7 +1,5 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
-
 import Banner from './Banner';
+import {useAnnouncement} from './useAnnouncement';
 import {useFormat} from '../src/locales/useFormat';
 
 /** Words and announces a failed action. Renders nothing without `error`. */
@@ -9,11 +7,7 @@ const ErrorBanner = ({error}) => {
   const {formatError} = useFormat();
   const message = error ? formatError(error) : null;
 
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     message && (

@@ -45,7 +45,8 @@ const LineChart = ({
     MARGIN_DP +
     0.62 * fontSize * Math.max(...yTicks.map(([label]) => label.length));
   const right = (size?.width ?? 0) - MARGIN_DP;
-  const top = fontSize * 0.75;
+  // The reference's label is above the plot, where no line can cross it.
+  const top = fontSize * (reference ? 1.5 : 0.75);
   const bottom = height - fontSize - MARGIN_DP;
   const first = points[0];
   const last = points.at(-1);
@@ -106,9 +107,10 @@ const LineChart = ({
               <SvgText
                 {...font}
                 fill={tones.success.foreground}
-                x={left + 4}
-                y={scaleY(reference.y) + fontSize + 2}>
-                {reference.label}
+                x={right}
+                y={fontSize}
+                textAnchor="end">
+                {`- - ${reference.label}`}
               </SvgText>
             </>
           )}

@@ -21,32 +21,40 @@ const PagedList = ({query, renderRow, emptyState, extraData}) => {
   return (
     <QueryContent queries={[query]}>
       {rows => (
-        <>
-          <StaleDataBanner query={query} />
-          <FlashList
-            data={rows}
-            extraData={extraData}
-            keyExtractor={getRowId}
-            renderItem={({item}) => (
-              <View style={styles.row}>{renderRow(item)}</View>
-            )}
-            ListEmptyComponent={emptyState}
-            ListFooterComponent={
-              query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null
-            }
-            onEndReached={loadNextPage}
-            onEndReachedThreshold={2}
-            // A row that moves to the top must become visible.
-            maintainVisibleContentPosition={{disabled: true}}
-            keyboardShouldPersistTaps="handled"
-            {...refreshProps}
-          />
-        </>
+        <FlashList
+          data={rows}
+          extraData={extraData}
+          keyExtractor={getRowId}
+          renderItem={({item}) => (
+            <View style={styles.row}>{renderRow(item)}</View>
+          )}
+          ListHeaderComponent={
+            query.isError ? (
+              <View style={styles.row}>
+                <StaleDataBanner query={query} />
+              </View>
+            ) : null
+          }
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={
+            query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null
+          }
+          contentContainerStyle={styles.content}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={2}
+          // A row that moves to the top must become visible.
+          maintainVisibleContentPosition={{disabled: true}}
+          keyboardShouldPersistTaps="handled"
+          {...refreshProps}
+        />
       )}
     </QueryContent>
   );
 };
 
-const styles = StyleSheet.create({row: {paddingBottom: 10}});
+const styles = StyleSheet.create({
+  content: {flexGrow: 1},
+  row: {paddingBottom: 10},
+});
 
 export default PagedList;

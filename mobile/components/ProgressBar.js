@@ -14,7 +14,12 @@ const ProgressBar = ({share}) => {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    track: {height: 8, borderRadius: 4, backgroundColor: colors.divider},
+    track: {
+      height: 8,
+      borderRadius: 4,
+      overflow: 'hidden',
+      backgroundColor: colors.divider,
+    },
     fill: {height: 8, borderRadius: 4, backgroundColor: colors.primary},
   });
 

@@ -52,7 +52,9 @@ const Screen = ({
         </View>
         {footer && (
           <View style={styles.footerBar}>
-            <View style={[columnStyle, styles.footer]}>{footer}</View>
+            <View style={[styles.column, styles.readable, styles.footer]}>
+              {footer}
+            </View>
           </View>
         )}
         {Boolean(neglectSide) && (
@@ -100,7 +102,14 @@ const createStyles = theme => {
       paddingHorizontal: gutter,
     },
     readable: {maxWidth: READABLE_WIDTH_DP},
-    header: {paddingTop: isShort ? 8 : 16},
+    // Its bottom padding covers the content's top padding, so scrolled content stays clear of the title.
+    header: {
+      zIndex: 1,
+      paddingTop: isShort ? 8 : 16,
+      paddingBottom: 8,
+      marginBottom: -8,
+      backgroundColor: colors.background,
+    },
     content: {flexGrow: 1, paddingTop: 12, paddingBottom: 16},
     fixedContent: {flex: 1, paddingTop: 12},
     footer: {gap: 8, paddingTop: 12, paddingBottom: 16},

@@ -23,7 +23,11 @@ const ScreenHeader = ({title, subtitle, onBack, children}) => {
     />
   );
   const heading = (
-    <AppText variant={isCompact ? 'subtitle' : 'title'} role="heading">
+    <AppText
+      variant={isCompact ? 'subtitle' : 'title'}
+      role="heading"
+      // A long patient name must leave height for the content.
+      numberOfLines={isPatient ? undefined : 2}>
       {title}
     </AppText>
   );

@@ -2,7 +2,15 @@ import {StyleSheet, View} from 'react-native';
 
 import AppText from './AppText';
 import Touchable from './Touchable';
-import {useThemedStyles} from '../src/theme';
+import {useTheme, useThemedStyles} from '../src/theme';
+
+/** Large text wraps the options into equal rows. */
+const getSegmentBasis = ({isCramped, isPatient}, optionCount) => {
+  if (isCramped && isPatient) {
+    return '100%';
+  }
+  return isCramped && optionCount === 4 ? '40%' : 'auto';
+};
 
 /** One of a few `options`, each {value, label}. With `isTabs` it switches views. */
 const SegmentedControl = ({
@@ -13,6 +21,7 @@ const SegmentedControl = ({
   isTabs = false,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const flexBasis = getSegmentBasis(useTheme(), options.length);
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
@@ -28,7 +37,11 @@ const SegmentedControl = ({
             key={option.value}
             {...accessibilityProps}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}>
+            style={[
+              styles.segment,
+              {flexBasis},
+              isSelected && styles.selected,
+            ]}>
             <AppText
               variant="control"
               color={isSelected ? 'text' : 'secondaryText'}
@@ -59,7 +72,7 @@ const createStyles = ({colors, radii, secondaryControlHeight}) =>
       borderWidth: 3,
       borderColor: colors.divider,
     },
-    selected: {backgroundColor: colors.surface},
+    selected: {backgroundColor: colors.selectedSegment},
   });
 
 export default SegmentedControl;

@@ -2,13 +2,19 @@ import {StyleSheet} from 'react-native';
 
 import AppText from './AppText';
 import Card from './Card';
+import {useTheme} from '../src/theme';
 
+/** A figure above its label. Large text stacks the tiles, so each becomes a row. */
 const StatTile = ({value, label}) => (
-  <Card accessible style={styles.tile}>
+  <Card accessible style={useTheme().isCramped ? styles.row : styles.tile}>
     <AppText variant="subtitle" align="center">
       {value}
     </AppText>
-    <AppText variant="caption" color="secondaryText" align="center">
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      align="center"
+      style={styles.label}>
       {label}
     </AppText>
   </Card>
@@ -22,6 +28,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     paddingVertical: 10,
   },
+  row: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 8,
+  },
+  label: {flexShrink: 1},
 });
 
 export default StatTile;

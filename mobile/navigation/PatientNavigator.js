@@ -1,9 +1,8 @@
 import {createStackNavigator} from '@react-navigation/stack';
-import {useTranslation} from 'react-i18next';
 
 import {STACK_OPTIONS} from './options';
 import PatientTabs from './PatientTabs';
-import QueryScreen from '../components/QueryScreen';
+import StartupGate from './StartupGate';
 import ExtraPracticeScreen from '../screens/patient/ExtraPracticeScreen';
 import HeadsetScreen from '../screens/patient/headset/HeadsetScreen';
 import HelpScreen from '../screens/patient/HelpScreen';
@@ -19,31 +18,23 @@ const Stack = createStackNavigator();
 // A patient navigates by single taps, and a stray swipe must not leave an exercise.
 const SCREEN_OPTIONS = {...STACK_OPTIONS, gestureEnabled: false};
 
-const PatientNavigator = () => {
-  const {t} = useTranslation();
-  return (
-    <QueryScreen
-      queries={[useTherapyRecordQuery()]}
-      title={t('common.appName')}>
-      {({profile}) => (
-        <ThemeProvider neglectSide={profile.neglectSide}>
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-            <Stack.Screen name="Tabs" component={PatientTabs} />
-            <Stack.Screen
-              name="ExtraPractice"
-              component={ExtraPracticeScreen}
-            />
-            <Stack.Screen name="Instructions" component={InstructionsScreen} />
-            <Stack.Screen name="Player" component={PlayerScreen} />
-            <Stack.Screen name="Headset" component={HeadsetScreen} />
-            <Stack.Screen name="Ratings" component={RatingsScreen} />
-            <Stack.Screen name="Summary" component={SummaryScreen} />
-            <Stack.Screen name="Help" component={HelpScreen} />
-          </Stack.Navigator>
-        </ThemeProvider>
-      )}
-    </QueryScreen>
-  );
-};
+const PatientNavigator = () => (
+  <StartupGate query={useTherapyRecordQuery()}>
+    {({profile}) => (
+      <ThemeProvider neglectSide={profile.neglectSide}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs" component={PatientTabs} />
+          <Stack.Screen name="ExtraPractice" component={ExtraPracticeScreen} />
+          <Stack.Screen name="Instructions" component={InstructionsScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} />
+          <Stack.Screen name="Headset" component={HeadsetScreen} />
+          <Stack.Screen name="Ratings" component={RatingsScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
+        </Stack.Navigator>
+      </ThemeProvider>
+    )}
+  </StartupGate>
+);
 
 export default PatientNavigator;

@@ -1,27 +1,21 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StatusBar} from 'react-native';
 
 import AuthNavigator from './AuthNavigator';
 import PatientNavigator from './PatientNavigator';
+import StartupGate from './StartupGate';
 import TherapistNavigator from './TherapistNavigator';
-import QueryScreen from '../components/QueryScreen';
 import {useAccount} from '../src/context/DeviceContext';
 import {useCatalogueQuery} from '../src/hooks/catalogue';
 import {useReminderCancellation} from '../src/hooks/reminders';
 import {useTheme} from '../src/theme';
 import {buildNavigationTheme} from '../src/theme/libraryThemes';
 
-const RoleNavigator = ({role}) => {
-  const {t} = useTranslation();
-  return (
-    <QueryScreen queries={[useCatalogueQuery()]} title={t('common.appName')}>
-      {() =>
-        role === 'patient' ? <PatientNavigator /> : <TherapistNavigator />
-      }
-    </QueryScreen>
-  );
-};
+const RoleNavigator = ({role}) => (
+  <StartupGate query={useCatalogueQuery()}>
+    {() => (role === 'patient' ? <PatientNavigator /> : <TherapistNavigator />)}
+  </StartupGate>
+);
 
 const RootNavigator = () => {
   const {user, isLocked} = useAccount();

@@ -31,7 +31,7 @@ const TabBar = ({state, descriptors, navigation}) => {
               aria-label={title}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name, route.params)}
-              style={styles.tab}>
+              style={[styles.tab, !isRail && styles.barTab]}>
               <View
                 style={[
                   styles.indicator,
@@ -73,7 +73,10 @@ const createStyles = ({
       borderColor: colors.divider,
       backgroundColor: colors.surface,
     },
-    barTabs: {flexDirection: rowDirection},
+    barTabs: {
+      flexDirection: rowDirection,
+      justifyContent: neglectSide ? 'flex-start' : 'center',
+    },
     rail: {
       alignItems: 'center',
       gap: 16,
@@ -88,9 +91,11 @@ const createStyles = ({
       alignItems: 'center',
       gap: 2,
       paddingVertical: 8,
-      // With neglect the tabs gather on the other side.
-      ...(neglectSide ? {paddingHorizontal: isWide ? 48 : 10} : {flexGrow: 1}),
     },
+    // With neglect the tabs gather on the other side.
+    barTab: neglectSide
+      ? {paddingHorizontal: isWide ? 48 : 10}
+      : {flexGrow: 1, maxWidth: 220},
     indicator: {
       width: 60,
       height: 32,

@@ -1,7 +1,9 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
 import {STACK_OPTIONS} from './options';
+import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
 import AddTherapistScreen from '../screens/settings/clinic/AddTherapistScreen';
+import ChangePasswordScreen from '../screens/settings/clinic/ChangePasswordScreen';
 import ClinicNumbersScreen from '../screens/settings/clinic/ClinicNumbersScreen';
 import TeamScreen from '../screens/settings/clinic/TeamScreen';
 import TherapistSettingsScreen from '../screens/settings/clinic/TherapistSettingsScreen';
@@ -15,6 +17,8 @@ const TherapistSettingsNavigator = () => {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SettingsHome" component={TherapistSettingsScreen} />
       <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       {user.isAdmin && (
         <>
           <Stack.Screen name="AddTherapist" component={AddTherapistScreen} />

@@ -56,15 +56,15 @@ const CodeField = ({label, value, onChange, onSubmit}) => {
   );
 };
 
-const createStyles = ({colors, radii}) =>
+const createStyles = ({colors}) =>
   StyleSheet.create({
     boxes: {flexDirection: 'row', gap: 4},
     box: {
       flex: 1,
-      height: 64,
+      height: 58,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: radii.field,
+      borderRadius: 10,
       borderWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.surface,

@@ -2,6 +2,16 @@ import {StyleSheet} from 'react-native';
 
 import AppText from '../AppText';
 import {Column} from '../layout';
+import {useAnnouncement} from '../useAnnouncement';
+
+const FieldError = ({label, error}) => {
+  useAnnouncement(`${label}: ${error}`);
+  return (
+    <AppText role="alert" variant="captionLabel" color="error">
+      {error}
+    </AppText>
+  );
+};
 
 /** A field's label above its control, and its error or hint below. */
 const FieldFrame = ({label, hint, error, children}) => (
@@ -9,9 +19,7 @@ const FieldFrame = ({label, hint, error, children}) => (
     <AppText variant="label">{label}</AppText>
     {children}
     {error ? (
-      <AppText role="alert" variant="captionLabel" color="error">
-        {error}
-      </AppText>
+      <FieldError label={label} error={error} />
     ) : (
       hint && (
         <AppText variant="caption" color="secondaryText">
@@ -45,6 +53,7 @@ export const createInputStyles = ({
       boxShadow: `0 0 0 1px ${colors.primary}`,
     },
     invalid: {borderColor: tones.error.foreground},
+    focusedInvalid: {boxShadow: `0 0 0 1px ${tones.error.foreground}`},
     text: {
       ...typography.body,
       flex: 1,

@@ -26,8 +26,9 @@ const TextField = ({
       <View
         style={[
           inputStyles.box,
-          error && inputStyles.invalid,
           isFocused && inputStyles.focused,
+          error && inputStyles.invalid,
+          isFocused && error && inputStyles.focusedInvalid,
         ]}>
         <TextInput
           aria-label={label}
@@ -36,6 +37,8 @@ const TextField = ({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           placeholderTextColor={colors.secondaryText}
+          // iOS moves a multiline field above the keyboard only if it does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

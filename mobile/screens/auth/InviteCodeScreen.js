@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SignOutNotice from './SignOutNotice';
-import WelcomeIllustration from './WelcomeIllustration';
+import WelcomeLayout from './WelcomeLayout';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
@@ -10,7 +10,7 @@ import CodeField, {CODE_LENGTH} from '../../components/fields/CodeField';
 import IconButton from '../../components/IconButton';
 import {Column, Row, Spacer} from '../../components/layout';
 import Logo from '../../components/Logo';
-import Screen from '../../components/Screen';
+import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {useAccount} from '../../src/context/DeviceContext';
 import {useCheckInvite} from '../../src/hooks/auth';
 
@@ -18,6 +18,8 @@ const InviteCodeScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {registration} = useAccount();
   const checkInvite = useCheckInvite();
+  // Above a small phone's keyboard there is space only for the title, the code and Continue.
+  const isTyping = useIsKeyboardVisible();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
 
@@ -39,26 +41,30 @@ const InviteCodeScreen = ({navigation}) => {
     });
   };
 
+  const header = !isTyping && (
+    <Row>
+      {registration && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <Logo />
+      <AppText variant="title">{t('common.appName')}</AppText>
+    </Row>
+  );
+
   return (
-    <Screen>
-      <Row>
-        {registration && (
-          <IconButton
-            icon="chevron-back"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        <Logo />
-        <AppText variant="title">{t('common.appName')}</AppText>
-      </Row>
-      <SignOutNotice />
-      <WelcomeIllustration />
+    <WelcomeLayout header={header}>
+      {!isTyping && <SignOutNotice />}
       <Column gap={4}>
         <AppText variant="title" role="heading">
           {t('auth.invite.title')}
         </AppText>
-        <AppText color="secondaryText">{t('auth.invite.message')}</AppText>
+        {!isTyping && (
+          <AppText color="secondaryText">{t('auth.invite.message')}</AppText>
+        )}
       </Column>
       <CodeField
         label={t('auth.invite.codeLabel')}
@@ -80,7 +86,7 @@ const InviteCodeScreen = ({navigation}) => {
         label={t('auth.invite.therapist')}
         onPress={() => navigation.navigate('TherapistSignIn')}
       />
-    </Screen>
+    </WelcomeLayout>
   );
 };
 

@@ -58,7 +58,8 @@ const NewPasswordScreen = ({route}) => {
     <PasswordStep
       stepNumber={2}
       picture="key"
-      message={t('auth.password.codeMessage', {email})}>
+      messageKey="auth.password.codeMessage"
+      email={email}>
       <FormField
         control={control}
         name="code"

@@ -28,7 +28,7 @@ const PasswordCodeScreen = ({navigation, route}) => {
     <PasswordStep
       stepNumber={1}
       picture="locked"
-      message={t('auth.password.requestMessage')}>
+      messageKey="auth.password.requestMessage">
       <EmailField
         control={control}
         enterKeyHint="send"

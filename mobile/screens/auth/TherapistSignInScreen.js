@@ -4,12 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
 import EmailField, {emailSchema} from './EmailField';
-import WelcomeIllustration from './WelcomeIllustration';
+import WelcomeLayout from './WelcomeLayout';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormField from '../../components/fields/FormField';
-import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import {usePasswordSignIn} from '../../src/hooks/auth';
 
@@ -28,7 +27,7 @@ const TherapistSignInScreen = ({navigation}) => {
   const submitForm = handleSubmit(fields => signIn.mutate(fields));
 
   return (
-    <Screen
+    <WelcomeLayout
       header={
         <ScreenHeader
           title={t('auth.therapist.title')}
@@ -36,7 +35,6 @@ const TherapistSignInScreen = ({navigation}) => {
           onBack={navigation.goBack}
         />
       }>
-      <WelcomeIllustration />
       <Card>
         <EmailField
           control={control}
@@ -66,7 +64,7 @@ const TherapistSignInScreen = ({navigation}) => {
           navigation.navigate('PasswordCode', {email: getValues('email')})
         }
       />
-    </Screen>
+    </WelcomeLayout>
   );
 };
 

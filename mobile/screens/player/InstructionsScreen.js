@@ -18,13 +18,12 @@ const InstructionsScreen = ({navigation, route}) => {
     level: planItem.level,
     durationSec: getSessionDurationSec(useToday(), planItem),
   };
-  const startOnTablet = () => navigation.replace('Player', {assignment});
 
   return (
     <InstructionsView
       assignment={assignment}
       needsRest={isResting(painAlerts, planItem.exerciseId)}
-      onStart={planItem.device === 'headset' ? undefined : startOnTablet}
+      onStart={() => navigation.replace('Player', {assignment})}
       onBack={navigation.goBack}>
       <HeadsetButton
         planItem={planItem}

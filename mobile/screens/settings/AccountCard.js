@@ -2,17 +2,20 @@ import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import {useAccount} from '../../src/context/DeviceContext';
+import {useTheme} from '../../src/theme';
 
-const AccountCard = () => {
+const AccountCard = ({children}) => {
   const {user} = useAccount();
+  const {isCramped} = useTheme();
   return (
     <Card>
       <ListRow
-        leading={<Avatar name={user.displayName} />}
+        leading={!isCramped && <Avatar name={user.displayName} />}
         title={user.displayName}
         titleVariant="heading"
         subtitle={user.role === 'therapist' ? user.email : user.clinic.name}
       />
+      {children}
     </Card>
   );
 };

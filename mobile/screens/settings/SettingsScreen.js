@@ -7,11 +7,11 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 
 /** The settings that both roles share. `children` are one role's own cards. */
-const SettingsScreen = ({children}) => {
+const SettingsScreen = ({accountAction, children}) => {
   const {t} = useTranslation();
   return (
     <Screen header={<ScreenHeader title={t('common.tabs.settings')} />}>
-      <AccountCard />
+      <AccountCard>{accountAction}</AccountCard>
       {children}
       <AppearanceCard />
       <SignOutButton />

@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import ConfirmDialog from '../../components/ConfirmDialog';
 
@@ -13,9 +14,15 @@ const DiscardGuard = ({hasChanges}) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
+  const blockAction = action => {
+    // A dialog that opens under the keyboard does not avoid it.
+    Keyboard.dismiss();
+    setBlockedAction(action);
+  };
+
   usePreventRemove(hasChanges, ({data: {action}}) =>
     BACK_ACTION_TYPES.includes(action.type)
-      ? setBlockedAction(action)
+      ? blockAction(action)
       : navigation.dispatch(action),
   );
 

@@ -2,6 +2,7 @@ import {createContext, useContext, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 
+import {DialogBackground} from './DialogBackground';
 import {buildPaperTheme} from './libraryThemes';
 import {buildTheme} from './tokens';
 
@@ -46,7 +47,9 @@ export const ThemeProvider = ({children, ...overrides}) => {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme}>
+        <DialogBackground>{children}</DialogBackground>
+      </PaperProvider>
     </ThemeContext>
   );
 };

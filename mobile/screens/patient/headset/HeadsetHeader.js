@@ -1,10 +1,9 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import ItemRow from '../../../components/ItemRow';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useBackAction} from '../../../src/hooks/useBackAction';
 import ListenButton from '../../player/ListenButton';
 
@@ -13,10 +12,7 @@ const HeadsetHeader = ({assignment, spokenText, onBack}) => {
   const {t} = useTranslation();
   const {profile, planItem} = assignment;
   useBackAction(onBack);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spokenText);
-  }, [spokenText]);
+  useAnnouncement(spokenText);
 
   return (
     <ItemRow

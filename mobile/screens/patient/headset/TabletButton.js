@@ -6,7 +6,7 @@ const TabletButton = ({onPress, ...buttonProps}) => {
   const {t} = useTranslation();
   return (
     <Button
-      icon="tablet-portrait-outline"
+      icon="tablet-landscape-outline"
       label={t('headsets.useTablet')}
       onPress={() => onPress()}
       {...buttonProps}

@@ -16,7 +16,9 @@ const Achievement = ({picture, value, label}) => (
     style={styles.card}>
     <Row gap={8}>
       <Picture name={picture} size={32} />
-      <AppText variant="heading">{value}</AppText>
+      <AppText variant="heading" style={styles.value}>
+        {value}
+      </AppText>
     </Row>
     <AppText variant="caption" color="secondaryText" align="center">
       {label}
@@ -45,6 +47,7 @@ const Achievements = ({streakDayCount, repetitionCount}) => {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, alignItems: 'center', gap: 4, paddingHorizontal: 6},
+  value: {flexShrink: 1},
 });
 
 export default Achievements;

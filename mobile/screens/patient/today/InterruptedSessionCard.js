@@ -7,7 +7,7 @@ import ListRow from '../../../components/ListRow';
 import Picture from '../../../components/Picture';
 import {useInterruptedSessions} from '../../../src/hooks/sessionRecording';
 import {useTheme} from '../../../src/theme';
-import {convertToMinutes} from '../../../src/therapy/sessions';
+import {convertToMinutes, isLongEnough} from '../../../src/therapy/sessions';
 
 /** Offers to rate and save the oldest session that a crash interrupted. */
 const InterruptedSessionCard = () => {
@@ -18,6 +18,7 @@ const InterruptedSessionCard = () => {
   if (!draft) {
     return null;
   }
+  const exerciseTitle = t(`catalogue.titles.${draft.exerciseId}`);
   const minutesText = t('common.minutes', {
     count: convertToMinutes(draft.durationSec),
   });
@@ -27,12 +28,18 @@ const InterruptedSessionCard = () => {
       <ListRow
         leading={!isCramped && <Picture name="stopwatch" size={48} />}
         title={t('today.interrupted.title')}
-        subtitle={`${t(`catalogue.titles.${draft.exerciseId}`)} · ${minutesText}`}
+        subtitle={
+          isLongEnough(draft)
+            ? `${exerciseTitle} · ${minutesText}`
+            : exerciseTitle
+        }
       />
       <Button
         icon="checkmark-circle"
         label={t('today.interrupted.action')}
-        onPress={() => navigation.navigate('Ratings', {draft})}
+        onPress={() =>
+          navigation.navigate('Ratings', {draft, isPainful: draft.isPainful})
+        }
       />
     </Card>
   );

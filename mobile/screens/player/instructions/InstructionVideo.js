@@ -100,6 +100,7 @@ const createStyles = ({colors, radii, neglectSide, startAlignment}) =>
     placeholder: {minHeight: 240, justifyContent: 'center', padding: 16},
     player: {
       aspectRatio: ASPECT_RATIO,
+      justifyContent: 'flex-end',
       alignItems: neglectSide === 'right' ? 'flex-start' : 'flex-end',
     },
     video: {position: 'absolute', inset: 0, pointerEvents: 'none'},

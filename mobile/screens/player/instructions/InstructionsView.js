@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
+import HeadsetPreview from './HeadsetPreview';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import {Column} from '../../../components/layout';
 import {stripEmphasis} from '../../../components/RichText';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import TwoColumns from '../../../components/TwoColumns';
 import {EXERCISES} from '../../../exercises/registry';
 import {useCatalogue} from '../../../src/hooks/catalogue';
 import {useTheme} from '../../../src/theme';
@@ -18,16 +18,11 @@ import BodySideCard, {describeBodySide} from './BodySideCard';
 import InstructionVideo from './InstructionVideo';
 import RestWarning from './RestWarning';
 import StepList from './StepList';
-
-const useHasTwoColumns = () => {
-  const {width, height} = useWindowDimensions();
-  const {isWide, isShort, neglectSide} = useTheme();
-  return isWide && width > height && !isShort && !neglectSide;
-};
+import {useHasTwoColumns} from '../../../components/useHasTwoColumns';
 
 /**
  * Explains an `assignment`: {profile, planItem, level, durationSec}.
- * `children` are further ways to start it, or the only ones without `onStart`.
+ * `children` are further ways to start it, or the only ones for a headset-only item.
  */
 const InstructionsView = ({
   assignment,
@@ -40,6 +35,7 @@ const InstructionsView = ({
   const {profile, planItem, level, durationSec} = assignment;
   const {exerciseId, patientInstructions, requiresAssistance} = planItem;
   const exercise = useCatalogue()[exerciseId];
+  const {isCramped} = useTheme();
   const hasTwoColumns = useHasTwoColumns();
   const [isWarningDismissed, setIsWarningDismissed] = useState(false);
 
@@ -54,9 +50,11 @@ const InstructionsView = ({
   }
 
   const bodySide = describeBodySide(exercise, profile.affectedSide);
-  const steps = t(`${EXERCISES[exerciseId].localeKey}.steps`, {
-    returnObjects: true,
-  });
+  const isHeadsetOnly = planItem.device === 'headset';
+  const stepsKey = isHeadsetOnly
+    ? 'headsets.steps'
+    : `${EXERCISES[exerciseId].localeKey}.steps`;
+  const steps = t(stepsKey, {returnObjects: true});
   const spokenText = [
     requiresAssistance && t('player.instructions.assistance'),
     bodySide && t(bodySide.textKey),
@@ -69,14 +67,17 @@ const InstructionsView = ({
   const header = (
     <ScreenHeader
       title={t(`catalogue.titles.${exerciseId}`)}
-      subtitle={`${t('common.minutes', {count: convertToRemainingMinutes(durationSec)})} · ${t('common.level', {level})}`}
+      subtitle={[
+        t('common.minutes', {count: convertToRemainingMinutes(durationSec)}),
+        t('common.level', {level}),
+      ].join(isCramped ? '\n' : ' · ')}
       onBack={onBack}>
       <ListenButton text={spokenText} isAutomatic={profile.aphasiaSupport} />
     </ScreenHeader>
   );
   const footer = (
-    <Column gap={8} style={styles.actions}>
-      {onStart && (
+    <>
+      {!isHeadsetOnly && (
         <Button
           icon={requiresAssistance ? 'checkmark-circle' : 'play'}
           label={t(
@@ -88,7 +89,7 @@ const InstructionsView = ({
         />
       )}
       {children}
-    </Column>
+    </>
   );
 
   return (
@@ -100,39 +101,32 @@ const InstructionsView = ({
           message={t('player.instructions.assistance')}
         />
       )}
-      <View style={hasTwoColumns ? styles.twoColumns : styles.oneColumn}>
-        <Column fill={hasTwoColumns}>
-          <InstructionVideo
-            exercise={exercise}
-            affectedSide={profile.affectedSide}
-          />
-        </Column>
-        <Column fill={hasTwoColumns}>
-          {bodySide && <BodySideCard bodySide={bodySide} />}
-          <StepList exerciseId={exerciseId} />
-          {patientInstructions !== '' && (
-            <Banner
-              tone="primary"
-              icon="chatbubble-ellipses"
-              title={t('player.instructions.fromTherapist')}>
-              <AppText>{patientInstructions}</AppText>
-            </Banner>
-          )}
-        </Column>
-      </View>
+      <TwoColumns
+        isCentered
+        leading={
+          isHeadsetOnly ? (
+            <HeadsetPreview exercise={exercise} />
+          ) : (
+            <InstructionVideo
+              exercise={exercise}
+              affectedSide={profile.affectedSide}
+            />
+          )
+        }>
+        {bodySide && <BodySideCard bodySide={bodySide} />}
+
+        {patientInstructions !== '' && (
+          <Banner
+            tone="primary"
+            icon="chatbubble-ellipses"
+            title={t('player.instructions.fromTherapist')}>
+            <AppText>{patientInstructions}</AppText>
+          </Banner>
+        )}
+        <StepList stepsKey={stepsKey} />
+      </TwoColumns>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  oneColumn: {gap: 12},
-  twoColumns: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 32,
-  },
-  actions: {alignSelf: 'center', width: '100%', maxWidth: 640},
-});
 
 export default InstructionsView;

@@ -1,6 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {buildProfile, buildTherapyRecord} from '../../../testing/builders';
+import {
+  buildPlan,
+  buildPlanItem,
+  buildProfile,
+  buildTherapyRecord,
+} from '../../../testing/builders';
 import {buildVideoResponse, createFakeFiles} from '../../../testing/fakeFiles';
 import {
   advanceTime,
@@ -75,4 +80,13 @@ it('warns before the instructions of an exercise that hurt', async () => {
 
   await pressButton('Open anyway');
   expect(screen.getByText('I am ready')).toBeOnTheScreen();
+});
+
+it('explains the headset in place of the tablet for a headset-only item', async () => {
+  const plans = [buildPlan('2026-01-01', [buildPlanItem({device: 'headset'})])];
+
+  const {Video} = await openInstructions(buildTherapyRecord({plans}));
+
+  expect(screen.getByText(/put the headset on/)).toBeOnTheScreen();
+  expect(Video).not.toHaveBeenCalled();
 });

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import ItemRow from '../../../components/ItemRow';
 import RichText from '../../../components/RichText';
-import {EXERCISES} from '../../../exercises/registry';
 import {useThemedStyles} from '../../../src/theme';
 
 const StepNumber = ({number}) => (
@@ -15,9 +14,8 @@ const StepNumber = ({number}) => (
   </View>
 );
 
-const StepList = ({exerciseId}) => {
+const StepList = ({stepsKey}) => {
   const {t} = useTranslation();
-  const stepsKey = `${EXERCISES[exerciseId].localeKey}.steps`;
 
   return t(stepsKey, {returnObjects: true}).map((step, index) => (
     <ItemRow key={step} leading={<StepNumber number={index + 1} />}>

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
 import AppText from '../../../components/AppText';
@@ -50,7 +51,8 @@ const FaceScale = ({question, value, onChange}) => {
     <Column
       gap={10}
       role="radiogroup"
-      aria-label={t(`player.ratings.${question}.title`)}>
+      aria-label={t(`player.ratings.${question}.title`)}
+      style={styles.scale}>
       {VALUES_BY_QUESTION[question].map((option, index) => {
         const isSelected = option === value;
         const label = t(`player.ratings.${question}.answer${option}`);
@@ -63,7 +65,8 @@ const FaceScale = ({question, value, onChange}) => {
             aria-checked={isSelected}
             isSelected={isSelected}
             tone={isSelected ? 'primary' : undefined}
-            onPress={() => onChange(option)}>
+            onPress={() => onChange(option)}
+            style={styles.answer}>
             <Row style={{flexDirection: rowDirection}}>
               <Face mouthPath={MOUTH_PATHS[index]} color={color} />
               <AppText
@@ -86,5 +89,11 @@ const FaceScale = ({question, value, onChange}) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  scale: {flexGrow: 1},
+  // The answers share the height, so that a small phone shows all five at once.
+  answer: {flexGrow: 1, justifyContent: 'center', paddingVertical: 4},
+});
 
 export default FaceScale;

@@ -44,7 +44,7 @@ const PainScale = ({value, onChange}) => {
               />
             </View>
             <AppText
-              variant="subtitle"
+              variant="heading"
               color={color}
               align="center"
               style={styles.number}>
@@ -63,7 +63,7 @@ const PainScale = ({value, onChange}) => {
   );
 };
 
-const createStyles = ({colors, tones, rowDirection}) =>
+const createStyles = ({colors, tones, rowDirection, textScale}) =>
   StyleSheet.create({
     // The rows share the height, so that a small phone shows the whole scale at once.
     card: {flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden'},
@@ -79,7 +79,7 @@ const createStyles = ({colors, tones, rowDirection}) =>
     selectedRow: {backgroundColor: tones.primary.background},
     barColumn: {width: 72, alignItems: 'center'},
     bar: {height: 26, borderRadius: 8},
-    number: {minWidth: 36},
+    number: {minWidth: 30 * textScale},
     word: {flex: 1},
   });
 

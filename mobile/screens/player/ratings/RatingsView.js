@@ -14,6 +14,7 @@ import {isLongEnough} from '../../../src/therapy/sessions';
 import ListenButton from '../ListenButton';
 import FaceScale from './FaceScale';
 import PainScale from './PainScale';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 
 const listQuestions = (draft, isPainful) => {
   if (!isPainful) {
@@ -39,6 +40,7 @@ const RatingsView = ({draft, profile, isPainful = false, onSaved}) => {
   const showPreviousQuestion = () =>
     setQuestionIndex(Math.max(0, questionIndex - 1));
   useBackAction(showPreviousQuestion);
+  useAnnouncement(title);
 
   const selectAnswer = value => {
     setAnswers({...answers, [question]: value});

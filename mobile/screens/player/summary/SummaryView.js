@@ -6,10 +6,12 @@ import MetricRow from './MetricRow';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
-import {Column} from '../../../components/layout';
+import {Column, Spacer} from '../../../components/layout';
 import PictureTile from '../../../components/PictureTile';
 import Screen from '../../../components/Screen';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {EXERCISES} from '../../../exercises/registry';
+import {useFormat} from '../../../src/locales/useFormat';
 import {isHighPain} from '../../../src/therapy/sessions';
 
 const getOutcome = (session, previousSession) => {
@@ -25,16 +27,38 @@ const getOutcome = (session, previousSession) => {
 /** A session's metrics against `previousSession`, if there is one. */
 const SummaryView = ({session, previousSession, footer, children}) => {
   const {t} = useTranslation();
+  const {formatMetric} = useFormat();
   const {exerciseId, level, metrics} = session;
   const {localeKey, summaryMetrics} = EXERCISES[exerciseId];
   const outcome = getOutcome(session, previousSession);
   const metricNames = ['score', ...summaryMetrics].filter(
     name => name in metrics,
   );
+  const title = t(`player.summary.outcome.${outcome}`);
+  const getMetricLabel = name =>
+    t(
+      name === 'score'
+        ? 'catalogue.metrics.score'
+        : `${localeKey}.metrics.${name}`,
+    );
+
+  useAnnouncement(
+    [
+      // A therapist's trial has no ratings.
+      'effort' in session && t('player.ratings.saved'),
+      title,
+      ...metricNames.map(
+        name => `${getMetricLabel(name)}: ${formatMetric(name, metrics[name])}`,
+      ),
+    ]
+      .filter(Boolean)
+      .join('\n'),
+  );
 
   return (
     <Screen footer={footer}>
-      <Column gap={4} isCentered>
+      <Spacer />
+      <Column gap={8} isCentered>
         <PictureTile
           name={outcome === 'pain' ? 'hot-beverage' : 'glowing-star'}
           tone="warning"
@@ -42,7 +66,7 @@ const SummaryView = ({session, previousSession, footer, children}) => {
           isRound
         />
         <AppText variant="title" role="heading" align="center">
-          {t(`player.summary.outcome.${outcome}`)}
+          {title}
         </AppText>
         <AppText color="secondaryText" align="center">
           {t(`catalogue.titles.${exerciseId}`)} · {t('common.level', {level})}
@@ -61,11 +85,7 @@ const SummaryView = ({session, previousSession, footer, children}) => {
             {index > 0 && <Divider />}
             <MetricRow
               name={name}
-              label={t(
-                name === 'score'
-                  ? 'catalogue.metrics.score'
-                  : `${localeKey}.metrics.${name}`,
-              )}
+              label={getMetricLabel(name)}
               value={metrics[name]}
               previousValue={previousSession?.metrics[name]}
             />
@@ -84,6 +104,7 @@ const SummaryView = ({session, previousSession, footer, children}) => {
         />
       )}
       {children}
+      <Spacer />
     </Screen>
   );
 };

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import {Column} from '../../../components/layout';
 import ProgressRing from '../../../components/ProgressRing';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useTheme} from '../../../src/theme';
 
 const COUNTDOWN_SEC = 3;
@@ -14,6 +15,7 @@ const Countdown = ({onEnd}) => {
   const {isShort} = useTheme();
   const [remainingSec, setRemainingSec] = useState(COUNTDOWN_SEC);
   const handleEnd = useEffectEvent(onEnd);
+  useAnnouncement(t('player.getReady'));
 
   useEffect(() => {
     const tickTimer = setInterval(

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import {Column, Spacer} from '../../../components/layout';
+import PictureTile from '../../../components/PictureTile';
 import ProgressRing from '../../../components/ProgressRing';
 import Screen from '../../../components/Screen';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useAutomaticSpeech} from '../../../src/hooks/useSpeech';
 import {useTheme} from '../../../src/theme';
 import {convertToMinutes, isLongEnough} from '../../../src/therapy/sessions';
@@ -18,6 +20,7 @@ const PauseView = ({assignment, player}) => {
     t('player.pause.spoken'),
     assignment.profile.aphasiaSupport,
   );
+  useAnnouncement(t('player.pause.title'));
 
   const footer = (
     <>
@@ -45,7 +48,9 @@ const PauseView = ({assignment, player}) => {
     <Screen footer={footer}>
       <Spacer />
       <Column isCentered>
-        {!isCramped && (
+        {isCramped ? (
+          <PictureTile name="hot-beverage" size={96} isRound />
+        ) : (
           <ProgressRing
             share={progress.durationSec / assignment.durationSec}
             size={(isShort ? 176 : 200) * textScale}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import TaskView from './TaskView';
 import {useToast} from '../../../src/context/ToastContext';
 import {useSessionCheckpoint} from '../../../src/hooks/sessionRecording';
-import {isLongEnough} from '../../../src/therapy/sessions';
+import {isRateable} from '../../../src/therapy/sessions';
 
 /**
  * Plays `assignment` with checkpoints. `onResult` receives {draft, isPainful}
@@ -14,10 +14,10 @@ const RecordedTask = ({assignment, onResult, onClose}) => {
   const showToast = useToast();
   const saveCheckpoint = useSessionCheckpoint(assignment);
 
-  const finishExercise = ({isPainful, ...progress}) => {
+  const finishExercise = progress => {
     const draft = saveCheckpoint(progress);
-    if (isLongEnough(draft) || isPainful) {
-      onResult({draft, isPainful});
+    if (isRateable(draft)) {
+      onResult({draft, isPainful: progress.isPainful});
     } else {
       showToast(t('player.notSaved'));
       onClose();

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useAutomaticSpeech} from '../../../src/hooks/useSpeech';
 
 /** The rest between two rounds. The clock does not run meanwhile. */
@@ -13,6 +14,7 @@ const RestView = ({assignment, player}) => {
   });
   const message = t('player.round.message');
   useAutomaticSpeech(`${title}. ${message}`, assignment.profile.aphasiaSupport);
+  useAnnouncement(`${title}. ${message}`);
 
   const footer = (
     <>

@@ -9,6 +9,7 @@ import IconButton from '../../../components/IconButton';
 import {Column, Row} from '../../../components/layout';
 import ProgressBar from '../../../components/ProgressBar';
 import {EXERCISES} from '../../../exercises/registry';
+import TapArea from '../../../exercises/shared/TapArea';
 import {useFormat} from '../../../src/locales/useFormat';
 import {useTheme, useThemedStyles} from '../../../src/theme';
 
@@ -66,10 +67,14 @@ const PauseButton = ({onPress}) => {
     label: t('player.pause.action'),
     onPress,
   };
-  return useTheme().isCramped ? (
-    <IconButton {...buttonProps} />
-  ) : (
-    <Button {...buttonProps} isSecondary />
+  return (
+    <TapArea onTap={onPress}>
+      {useTheme().isCramped ? (
+        <IconButton {...buttonProps} />
+      ) : (
+        <Button {...buttonProps} isSecondary />
+      )}
+    </TapArea>
   );
 };
 

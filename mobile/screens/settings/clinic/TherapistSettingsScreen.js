@@ -12,7 +12,14 @@ const TherapistSettingsScreen = ({navigation}) => {
   const openNumbers = () => navigation.navigate('ClinicNumbers');
 
   return (
-    <SettingsScreen>
+    <SettingsScreen
+      accountAction={
+        <SettingsRow
+          icon="key"
+          title={t('auth.password.title_change')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      }>
       <Card>
         <CardHeader title={clinic.name} />
         <SettingsRow

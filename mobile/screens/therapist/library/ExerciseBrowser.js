@@ -81,6 +81,7 @@ const ExerciseBrowser = ({
           data={matches}
           extraData={selectedIds}
           numColumns={columnCount}
+          contentContainerStyle={styles.content}
           keyExtractor={exercise => exercise.id}
           renderItem={({item}) => (
             <LibraryCard
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
   deviceFilters: {marginVertical: -4},
   // Cancels the cards' outer margins.
   grid: {flex: 1, marginHorizontal: -5},
+  content: {flexGrow: 1},
 });
 
 export default ExerciseBrowser;

@@ -6,6 +6,8 @@ import Button from '../../../components/Button';
 import StepperField from '../../../components/fields/StepperField';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import TwoColumns from '../../../components/TwoColumns';
+import {useHasTwoColumns} from '../../../components/useHasTwoColumns';
 import {useCatalogue} from '../../../src/hooks/catalogue';
 import InstructionVideo from '../../player/instructions/InstructionVideo';
 
@@ -42,9 +44,11 @@ const ExerciseDetailScreen = ({navigation, route}) => {
   );
 
   return (
-    <Screen header={header} footer={footer}>
-      <InstructionVideo exercise={exercise} affectedSide="right" />
-      <ExerciseFacts exercise={exercise} />
+    <Screen header={header} footer={footer} isFullWidth={useHasTwoColumns()}>
+      <TwoColumns
+        leading={<InstructionVideo exercise={exercise} affectedSide="right" />}>
+        <ExerciseFacts exercise={exercise} />
+      </TwoColumns>
     </Screen>
   );
 };

@@ -10,14 +10,14 @@ import Picture from '../../../components/Picture';
 import {useTheme} from '../../../src/theme';
 
 export const DEVICE_ICONS = {
-  tablet: 'tablet-portrait-outline',
+  tablet: 'tablet-landscape-outline',
   headset: 'glasses-outline',
 };
 
 /** An exercise in the library grid. With `isSelected` set, it is a checkbox. */
 const LibraryCard = ({exercise, isSelected, onPress}) => {
   const {t} = useTranslation();
-  const {tones} = useTheme();
+  const {colors, tones, isCramped} = useTheme();
   const title = t(`catalogue.titles.${exercise.id}`);
   const isCheckbox = isSelected !== undefined;
 
@@ -26,15 +26,23 @@ const LibraryCard = ({exercise, isSelected, onPress}) => {
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-label={title}
       aria-checked={isSelected}
-      isSelected={isSelected}
       onPress={onPress}
-      style={styles.card}>
+      style={[
+        styles.card,
+        isCramped && styles.rowCard,
+        isCheckbox && styles.selectableCard,
+        isSelected && {borderColor: colors.primary},
+      ]}>
       <View
         style={[
           styles.cover,
+          isCramped && styles.rowCover,
           {backgroundColor: tones[exercise.discipline].background},
         ]}>
-        <Picture name={EXERCISE_PICTURES[exercise.id]} size={64} />
+        <Picture
+          name={EXERCISE_PICTURES[exercise.id]}
+          size={isCramped ? 44 : 64}
+        />
         {isCheckbox && (
           <View style={styles.mark}>
             <Icon
@@ -45,7 +53,7 @@ const LibraryCard = ({exercise, isSelected, onPress}) => {
           </View>
         )}
       </View>
-      <Column gap={0} style={styles.caption}>
+      <Column gap={0} fill={isCramped} style={styles.caption}>
         <AppText variant="label">{title}</AppText>
         <Row gap={4}>
           <Column fill>
@@ -53,14 +61,9 @@ const LibraryCard = ({exercise, isSelected, onPress}) => {
               {t(`catalogue.domains.${exercise.domain}`)}
             </AppText>
           </Column>
-          {exercise.devices.map(device => (
-            <Icon
-              key={device}
-              name={DEVICE_ICONS[device]}
-              size={16}
-              color="secondaryText"
-            />
-          ))}
+          {exercise.devices.includes('headset') && (
+            <Icon name={DEVICE_ICONS.headset} size={18} color="secondaryText" />
+          )}
         </Row>
       </Column>
     </Card>
@@ -76,9 +79,12 @@ const styles = StyleSheet.create({
     marginBottom: 10,
     overflow: 'hidden',
   },
-  cover: {height: 104, alignItems: 'center', justifyContent: 'center'},
-  mark: {position: 'absolute', top: 8, right: 8},
-  caption: {padding: 12},
+  selectableCard: {borderWidth: 2},
+  rowCard: {flexDirection: 'row'},
+  rowCover: {width: 76},
+  cover: {minHeight: 104, alignItems: 'center', justifyContent: 'center'},
+  mark: {position: 'absolute', top: 4, right: 4},
+  caption: {justifyContent: 'center', padding: 12},
 });
 
 export default LibraryCard;

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import Badge from '../../../components/Badge';
-
-const DEVICE_ICONS = {tablet: 'tablet-landscape-outline', headset: 'glasses'};
+import {DEVICE_ICONS} from '../library/LibraryCard';
 
 const DeviceBadge = ({device}) => {
   const {t} = useTranslation();

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 import {useDebouncedCallback} from 'use-debounce';
 
 import Chip from '../../../components/Chip';
+import ChipScroller from '../../../components/ChipScroller';
 import SearchField from '../../../components/fields/SearchField';
-import {Column, Row} from '../../../components/layout';
+import {Column} from '../../../components/layout';
 import {PATIENT_FILTERS, usePatientCounts} from '../../../src/hooks/patients';
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -29,21 +29,16 @@ const PatientFilters = ({filter, onFilterChange, onSearchChange}) => {
         value={typedText}
         onChange={changeText}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        <Row gap={8} role="radiogroup" aria-label={t('patients.filters.label')}>
-          {PATIENT_FILTERS.map(name => (
-            <Chip
-              key={name}
-              label={`${t(`patients.filters.${name}`)} ${counts?.[name] ?? ''}`.trim()}
-              isSelected={name === filter}
-              onPress={() => onFilterChange(name)}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+      <ChipScroller label={t('patients.filters.label')}>
+        {PATIENT_FILTERS.map(name => (
+          <Chip
+            key={name}
+            label={`${t(`patients.filters.${name}`)} ${counts?.[name] ?? ''}`.trim()}
+            isSelected={name === filter}
+            onPress={() => onFilterChange(name)}
+          />
+        ))}
+      </ChipScroller>
     </Column>
   );
 };

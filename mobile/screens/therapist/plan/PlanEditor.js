@@ -64,6 +64,14 @@ const PlanEditor = ({patient, activePlan, draftName, storedDraft, onClose}) => {
   const hasConflict =
     draft.isOutdated && !publication.isPending && !publication.isSuccess;
   const isDraftSaved = draft.hasChanges && !draft.hasSaveFailed;
+  const renderAddButton = variant => (
+    <Button
+      variant={variant}
+      icon="add"
+      label={t('plan.addFromLibrary')}
+      onPress={() => setIsPicking(true)}
+    />
+  );
   const header = (
     <ScreenHeader
       title={t(activePlan ? 'plan.edit' : 'plan.create')}
@@ -114,8 +122,9 @@ const PlanEditor = ({patient, activePlan, draftName, storedDraft, onClose}) => {
         <EmptyState
           picture="clipboard"
           title={t('plan.empty.title')}
-          message={t('plan.empty.message')}
-        />
+          message={t('plan.empty.message')}>
+          {renderAddButton('primary')}
+        </EmptyState>
       )}
       {draft.items.map(item =>
         item.exerciseId === openExerciseId ? (
@@ -134,12 +143,7 @@ const PlanEditor = ({patient, activePlan, draftName, storedDraft, onClose}) => {
           </Card>
         ),
       )}
-      <Button
-        variant="tonal"
-        icon="add"
-        label={t('plan.addFromLibrary')}
-        onPress={() => setIsPicking(true)}
-      />
+      {draft.items.length > 0 && renderAddButton('tonal')}
     </Screen>
   );
 };

@@ -9,8 +9,12 @@ import UnlockView from './UnlockView';
 const SupervisionScreen = ({supervision}) => {
   const {profile, planItems} = supervision;
   const [step, setStep] = useState({name: 'choice'});
+  const [doneExerciseIds, setDoneExerciseIds] = useState([]);
   const showChoice = () => setStep({name: 'choice'});
-  const showRatings = result => setStep({name: 'ratings', result});
+  const showRatings = result => {
+    setDoneExerciseIds([...doneExerciseIds, result.draft.exerciseId]);
+    setStep({name: 'ratings', result});
+  };
 
   switch (step.name) {
     case 'exercise':
@@ -36,6 +40,7 @@ const SupervisionScreen = ({supervision}) => {
         <ExerciseChoiceView
           profile={profile}
           planItems={planItems}
+          doneExerciseIds={doneExerciseIds}
           onStart={exercise => setStep({name: 'exercise', exercise})}
           onRate={showRatings}
           onEnd={() => setStep({name: 'unlock'})}

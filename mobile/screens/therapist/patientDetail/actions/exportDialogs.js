@@ -50,7 +50,7 @@ const ExportDialog = ({fileKind, patient, onClose}) => {
       onConfirm={shareFile}
       onClose={onClose}>
       <Row
-        gap={4}
+        gap={6}
         wrap
         role="radiogroup"
         aria-label={t('records.period.label')}>

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import AssessmentProgress from './AssessmentProgress';
 import ExerciseProgress from './ExerciseProgress';
 import Chip from '../../../../components/Chip';
-import {Row} from '../../../../components/layout';
+import ChipScroller from '../../../../components/ChipScroller';
 import QueryContent from '../../../../components/QueryContent';
 import {usePlannedExerciseIds} from '../../../../src/hooks/patientHistory';
 
@@ -27,20 +27,15 @@ const TopicView = ({exerciseIds, ...contentProps}) => {
 
   return (
     <>
-      <View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <Row
-            gap={8}
-            role="radiogroup"
-            aria-label={t('patientDetail.tabs.progress')}>
-            {renderChip(
-              ASSESSMENTS_TOPIC,
-              t('patientDetail.progress.assessments'),
-            )}
-            {exerciseIds.map(id => renderChip(id, t(`catalogue.titles.${id}`)))}
-          </Row>
-        </ScrollView>
-      </View>
+      {exerciseIds.length > 0 && (
+        <ChipScroller label={t('patientDetail.tabs.progress')}>
+          {renderChip(
+            ASSESSMENTS_TOPIC,
+            t('patientDetail.progress.assessments'),
+          )}
+          {exerciseIds.map(id => renderChip(id, t(`catalogue.titles.${id}`)))}
+        </ChipScroller>
+      )}
       <ScrollView key={topic} contentContainerStyle={styles.content}>
         {topic === ASSESSMENTS_TOPIC ? (
           <AssessmentProgress {...contentProps} />

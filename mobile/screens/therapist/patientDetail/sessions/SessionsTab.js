@@ -7,7 +7,7 @@ import EmptyState from '../../../../components/EmptyState';
 import PagedList from '../../../../components/PagedList';
 import {useSessions} from '../../../../src/hooks/sessions';
 
-const SessionsTab = ({patient}) => {
+const SessionsTab = ({patient, columnCount}) => {
   const {t} = useTranslation();
   const [openSession, setOpenSession] = useState(null);
 
@@ -15,9 +15,11 @@ const SessionsTab = ({patient}) => {
     <>
       <PagedList
         query={useSessions(patient.id)}
+        extraData={columnCount}
         renderRow={session => (
           <SessionRow
             session={session}
+            isSingleLine={columnCount > 1}
             onPress={() => setOpenSession(session)}
           />
         )}

@@ -1,13 +1,13 @@
 import {useColorScheme} from 'react-native';
 
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
-import {useServices} from '../../src/context/ServicesContext';
-import {findSupportedLanguage, getTranslator} from '../../src/locales';
-import {ThemeProvider} from '../../src/theme';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import {useServices} from '../src/context/ServicesContext';
+import {findSupportedLanguage, getTranslator} from '../src/locales';
+import {ThemeProvider} from '../src/theme';
 
-/** Shown when storage cannot be read, so no preference is available. */
+/** Shown when storage or a provider fails, so no preference is available. */
 const StartupErrorScreen = ({onRetry}) => {
   const {t} = getTranslator(
     findSupportedLanguage(useServices().locale.getLanguages()),

@@ -1,0 +1,11 @@
+import {describeBodySide} from './BodySideCard';
+
+it('names the stronger hand for mirror therapy', () => {
+  const exercise = {
+    id: 'mirror-therapy',
+    domain: 'upperLimb',
+    bodySide: 'both',
+  };
+
+  expect(describeBodySide(exercise, 'left').side).toBe('right');
+});
