@@ -1,0 +1,1 @@
+export {loadDemoData as default} from '../../../dev/backend.mjs';
