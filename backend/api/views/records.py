@@ -64,5 +64,5 @@ class SessionExportView(PatientFileView):
 
 
 def _build_file_response(content: bytes, content_type: str, file_name: str) -> HttpResponse:
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"', "Cache-Control": "no-store"}
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return HttpResponse(content, content_type=content_type, headers=headers)
