@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.http import HttpResponseBase, StreamingHttpResponse
+from django.http import HttpResponse, HttpResponseBase
 from django.utils.cache import get_conditional_response
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -10,7 +10,7 @@ from rest_framework.views import APIView
 
 from api.byte_ranges import parse_byte_range
 from api.permissions import IsUser
-from exercises.videos import Video, get_video, stream_video
+from exercises.videos import Video, get_video, read_video
 
 VIDEO_CONTENT_TYPE = "video/mp4"
 
@@ -43,21 +43,22 @@ class VideoView(APIView):
 def _build_response(request: Request, video: Video) -> HttpResponseBase:
     byte_range = parse_byte_range(request.headers.get("Range", ""), video.size_bytes)
     if byte_range is None or request.headers.get("If-Range", video.etag) != video.etag:
-        return _build_streaming_response(video, range(video.size_bytes), status=200)
+        return _build_content_response(video, range(video.size_bytes), status=200)
     if len(byte_range) == 0:
         return Response(
             {"code": "range_not_satisfiable", "detail": f"Range selects none of {video.size_bytes} bytes."},
             status=416,
             headers={"Content-Range": f"bytes */{video.size_bytes}"},
         )
-    response = _build_streaming_response(video, byte_range, status=206)
+    response = _build_content_response(video, byte_range, status=206)
     response["Content-Range"] = f"bytes {byte_range[0]}-{byte_range[-1]}/{video.size_bytes}"
     return response
 
 
-def _build_streaming_response(video: Video, byte_range: range, *, status: int) -> StreamingHttpResponse:
-    return StreamingHttpResponse(
-        stream_video(video, byte_range),
+def _build_content_response(video: Video, byte_range: range, *, status: int) -> HttpResponse:
+    # A video is under 1 MB, and no iterator streams under both WSGI and ASGI.
+    return HttpResponse(
+        read_video(video, byte_range),
         status=status,
         content_type=VIDEO_CONTENT_TYPE,
         headers={"Content-Length": len(byte_range)},

@@ -1,8 +1,6 @@
 import pytest
-from asgiref.sync import async_to_sync
 
 VIDEO_URL = "/media/videos/target-tapping.mp4"
-# Longer than two chunks.
 CONTENT = bytes(range(250)) * 600
 
 
@@ -15,28 +13,23 @@ def video_file(settings, tmp_path):
     return path
 
 
-@async_to_sync
-async def read_body(response):
-    return b"".join([chunk async for chunk in response.streaming_content])
-
-
 def test_patient_downloads_the_whole_video(patient_client):
     response = patient_client.get(VIDEO_URL, headers={"Accept": "video/*"})
 
     assert (response.status_code, response["Content-Type"]) == (200, "video/mp4")
     assert response["Content-Length"] == "150000"
-    assert read_body(response) == CONTENT
+    assert response.content == CONTENT
 
 
 def test_therapist_downloads_a_video(therapist_client):
-    assert read_body(therapist_client.get(VIDEO_URL)) == CONTENT
+    assert therapist_client.get(VIDEO_URL).content == CONTENT
 
 
 def test_motor_exercise_has_a_video_for_the_left_side(patient_client, video_file):
     video_file.with_name("target-tapping-left.mp4").write_bytes(b"mirrored")
     exercise = patient_client.get("/exercises").json()["results"][0]
 
-    assert read_body(patient_client.get(f"/media/{exercise['leftVideoPath']}")) == b"mirrored"
+    assert patient_client.get(f"/media/{exercise['leftVideoPath']}").content == b"mirrored"
 
 
 def test_video_requires_sign_in(anonymous_client):
@@ -70,7 +63,7 @@ def test_range_gets_206(patient_client, header, first_offset, last_offset):
 
     assert response.status_code == 206
     assert response["Content-Range"] == f"bytes {first_offset}-{last_offset}/150000"
-    assert read_body(response) == CONTENT[first_offset : last_offset + 1]
+    assert response.content == CONTENT[first_offset : last_offset + 1]
 
 
 @pytest.mark.parametrize("header", ["bytes=150000-", "bytes=200000-300000", "bytes=-0"])
@@ -97,4 +90,4 @@ def test_range_of_a_replaced_video_gets_the_whole_file(patient_client, video_fil
 
     response = patient_client.get(VIDEO_URL, headers={"Range": "bytes=4-", "If-Range": etag})
 
-    assert (response.status_code, read_body(response)) == (200, b"new video")
+    assert (response.status_code, response.content) == (200, b"new video")
