@@ -3358,8 +3358,8 @@ components:
           nullable: true
         adherencePercent:
           type: integer
-          nullable: true
           readOnly: true
+          nullable: true
         recentDurationSec:
           type: integer
         recentMeanEffort:

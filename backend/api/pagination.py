@@ -1,5 +1,6 @@
 """Lists are {results, next}, where `next` is the address of the following page or null."""
 
+from collections.abc import Callable
 from functools import cache
 from typing import Any
 
@@ -24,13 +25,18 @@ class PatientPageQuerySerializer(PageQuerySerializer):
 
 
 def build_page_response(
-    request: Request, rows: QuerySet[Any], page: int, serializer_class: type[CamelCaseSerializer]
+    request: Request,
+    rows: QuerySet[Any, Any],
+    page: int,
+    serializer_class: type[CamelCaseSerializer],
+    load_rows: Callable[[list[Any]], list[Any]] = list,
 ) -> Response:
+    """Return one page of `rows`. If `rows` holds ids, `load_rows` returns the rows for the page's ids."""
     # One extra row shows whether another page exists, which saves a COUNT over all rows.
     page_rows = list(rows[(page - 1) * PAGE_SIZE : page * PAGE_SIZE + 1])
     has_next_page = len(page_rows) > PAGE_SIZE
     next_url = replace_query_param(request.build_absolute_uri(), "page", page + 1) if has_next_page else None
-    serializer = serializer_class(page_rows[:PAGE_SIZE], many=True, context={"request": request})
+    serializer = serializer_class(load_rows(page_rows[:PAGE_SIZE]), many=True, context={"request": request})
     return Response({"results": serializer.data, "next": next_url})
 
 

@@ -1,2 +1,4 @@
+from babel import Locale
+
 # The CLDR locale that formats dates, numbers and lists for each user language.
-LOCALES = {"en": "en_GB", "de": "de_DE", "es": "es_ES"}
+LOCALES = {"en": Locale("en", "GB"), "de": Locale("de", "DE"), "es": Locale("es", "ES")}

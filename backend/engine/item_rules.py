@@ -29,7 +29,7 @@ MINUTES_STEP = 5
 def evaluate_plan_item(item: PlanItemState, engine_input: EngineInput) -> Proposal | None:
     exercise = engine_input.catalogue[item.exercise_id]
     sessions = list_evidence_sessions(item, engine_input)
-    recent_sessions = [session for session in sessions if session.level == item.level][-RECENT_SESSION_COUNT:]
+    recent_sessions = _list_recent_sessions(sessions, item)
 
     if pain_reports := list_undecided_pain_reports(item, engine_input):
         evidence = Evidence(sessions=recent_sessions, pain_reports=pain_reports)
@@ -50,6 +50,21 @@ def evaluate_plan_item(item: PlanItemState, engine_input: EngineInput) -> Propos
         return _propose_fewer_minutes(RuleId.SHORT_SESSIONS, item, Evidence(sessions=short_sessions))
 
     return None
+
+
+def needs_older_sessions(item: PlanItemState, engine_input: EngineInput, complete_after: date) -> bool:
+    """Return whether sessions that started before those in `engine_input` could change the proposal.
+
+    `engine_input` must hold every session whose `local_date` is later than `complete_after`.
+    """
+    sessions = list_evidence_sessions(item, engine_input)
+    complete_dates = {session.local_date for session in sessions if session.local_date > complete_after}
+    recent_sessions = _list_recent_sessions(sessions, item)
+    return len(recent_sessions) < RECENT_SESSION_COUNT or len(complete_dates) < RECENT_DAY_COUNT
+
+
+def _list_recent_sessions(sessions: list[SessionRecord], item: PlanItemState) -> list[SessionRecord]:
+    return [session for session in sessions if session.level == item.level][-RECENT_SESSION_COUNT:]
 
 
 def _compute_mean_effort(sessions: list[SessionRecord]) -> float:

@@ -12,9 +12,9 @@ from headsets.events import publish_job_change
 from headsets.models import JOB_SYMBOLS, OPEN_JOB_STATES, Headset, HeadsetJob
 from headsets.selectors import build_availability_filter
 from patients.models import Patient
-from patients.services import lock_unarchived_patient
+from patients.services import require_unarchived_patient
 from plans.models import PlanItem, PlanItemDevice
-from plans.selectors import resolve_plan_item_field
+from plans.services import lock_patient_by_plan_item
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -29,9 +29,9 @@ class JobInput:
 @transaction.atomic
 def create_job(*, caller: User, job_input: JobInput) -> tuple[HeadsetJob, bool]:
     """Queue a job once, however often it is sent. Return the stored job and whether its id was new."""
-    plan_item = resolve_plan_item_field(caller=caller, plan_item_id=job_input.plan_item_id)
+    patient, plan_item = lock_patient_by_plan_item(caller=caller, plan_item_id=job_input.plan_item_id)
     _validate_device(plan_item)
-    patient = lock_unarchived_patient(plan_item.plan.patient_id)
+    require_unarchived_patient(patient)
     # A repeated request finds its job even if the headset has become unavailable since.
     if stored_job := patient.headset_jobs.filter(id=job_input.id).first():
         return stored_job, False

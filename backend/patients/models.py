@@ -45,6 +45,15 @@ class Patient(models.Model):
     deletion_due_at = models.DateTimeField(null=True)
     last_engine_run_at = models.DateTimeField(default=timezone.now)
 
+    # Summaries by which a whole clinic is sorted and counted. Each is written in the same
+    # transaction as its source rows, by plans.services or therapy_sessions.patient_summary.
+    first_plan_at = models.DateTimeField(null=True)
+    planned_weekly_minutes = models.PositiveIntegerField(default=0)
+    last_session_at = models.DateTimeField(null=True)
+    has_low_mood = models.BooleanField(default=False)
+    open_pain_alert_count = models.PositiveIntegerField(default=0)
+    max_open_pain = models.PositiveSmallIntegerField(null=True)
+
 
 class Assessment(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)

@@ -1,11 +1,13 @@
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from accounts.models import User
 from core.errors import InvalidFieldError, NotFoundError
-from engine.types import Domain, DomainScore
 from patients.models import Assessment, Patient
+
+PatientRow = dict[str, Any]
 
 
 def list_patients(*, caller: User) -> QuerySet[Patient]:
@@ -13,6 +15,24 @@ def list_patients(*, caller: User) -> QuerySet[Patient]:
     if caller.is_therapist:
         return patients.filter(clinic_id=caller.clinic_id)
     return patients.filter(pk=caller.id)
+
+
+def list_patient_rows(*, caller: User) -> QuerySet[Patient, PatientRow]:
+    """Return each patient's columns with `id`, `display_name`, `language` and `therapist_name`."""
+    patients: QuerySet[Any] = list_patients(caller=caller).annotate(
+        id=F("pk"),
+        display_name=F("user__display_name"),
+        language=F("user__language"),
+        therapist_name=F("therapist__display_name"),
+    )
+    return patients.values()
+
+
+def get_own_profile(*, caller: User) -> PatientRow:
+    profile = list_patient_rows(caller=caller).filter(pk=caller.id).first()
+    if profile is None:
+        raise NotFoundError("patient")
+    return profile
 
 
 def get_patient(*, caller: User, patient_id: UUID) -> Patient:
@@ -39,12 +59,3 @@ def build_access_filter(caller: User, patient_path: str = "patient") -> Q:
 
 def list_assessments(*, caller: User) -> QuerySet[Assessment]:
     return Assessment.objects.filter(build_access_filter(caller)).select_related("therapist")
-
-
-def get_latest_domain_scores(patient: Patient) -> dict[Domain, DomainScore]:
-    assessments = patient.assessments.order_by("created_at").values_list("scores", "created_at")
-    return {
-        Domain(domain): DomainScore(score=score, assessed_at=created_at)
-        for scores, created_at in assessments
-        for domain, score in scores.items()
-    }

@@ -33,11 +33,15 @@ def lock_patient(patient_id: UUID) -> Patient:
 
 def lock_unarchived_patient(patient_id: UUID) -> Patient:
     patient = lock_patient(patient_id)
+    require_unarchived_patient(patient)
+    return patient
+
+
+def require_unarchived_patient(patient: Patient) -> None:
     if patient.status == PatientStatus.ARCHIVED:
         raise ConflictError(
             "patient_archived", "The patient's status is archived. Restore the patient first."
         )
-    return patient
 
 
 def publish_patient_change(patient: Patient, *, is_visible_to_patient: bool = True) -> None:

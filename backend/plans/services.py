@@ -1,8 +1,10 @@
 from dataclasses import asdict, dataclass, fields
+from uuid import UUID
 
 from accounts.models import User
-from core.errors import ConflictError
+from core.errors import ConflictError, InvalidFieldError
 from patients.models import Patient
+from patients.selectors import build_access_filter
 from plans.models import Plan, PlanItem, PlanStatus
 from plans.selectors import get_active_plan_version, list_active_plan_items
 
@@ -16,6 +18,16 @@ class PlanItemInput:
     device: str
     patient_instructions: str = ""
     requires_assistance: bool = False
+
+
+def lock_patient_by_plan_item(*, caller: User, plan_item_id: UUID) -> tuple[Patient, PlanItem]:
+    """Return the item, of any plan version, that a body's `planItemId` names, after its locked patient."""
+    plan_items = PlanItem.objects.select_related("plan__patient").select_for_update(of=["plan__patient"])
+    try:
+        plan_item = plan_items.get(build_access_filter(caller, "plan__patient"), id=plan_item_id)
+    except PlanItem.DoesNotExist as error:
+        raise InvalidFieldError("planItemId", "No plan item has this id.") from error
+    return plan_item.plan.patient, plan_item
 
 
 def list_active_item_inputs(patient: Patient) -> list[PlanItemInput]:
@@ -37,10 +49,13 @@ def create_plan_version(
     previous_items = {item.exercise_id: item for item in list_active_plan_items(patient)}
     patient.plans.filter(status=PlanStatus.ACTIVE).update(status=PlanStatus.SUPERSEDED)
     plan = Plan.objects.create(patient=patient, version=active_version + 1, created_by=created_by)
-    PlanItem.objects.bulk_create(
+    plan_items = PlanItem.objects.bulk_create(
         _build_plan_item(plan, position, item, previous_items.get(item.exercise_id))
         for position, item in enumerate(items)
     )
+    patient.first_plan_at = patient.first_plan_at or plan.created_at
+    patient.planned_weekly_minutes = sum(item.weekly_minutes for item in plan_items)
+    patient.save(update_fields=["first_plan_at", "planned_weekly_minutes"])
     return plan
 
 

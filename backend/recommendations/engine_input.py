@@ -1,38 +1,67 @@
-"""Loads a patient's records into the engine's dataclasses."""
+"""Converts a patient's records into the engine's dataclasses."""
 
-from dataclasses import fields
+from dataclasses import replace
+from datetime import timedelta
 from uuid import UUID
 
 from django.db.models import F, Q, QuerySet
 
 from engine.evidence import get_evidence_start
-from engine.types import Decision, EngineInput, PainReport, PlanItemState, ProposalKind, RuleId, SessionRecord
+from engine.item_rules import needs_older_sessions
+from engine.types import (
+    Decision,
+    Domain,
+    DomainScore,
+    EngineInput,
+    PainReport,
+    PlanItemState,
+    ProposalKind,
+    RuleId,
+    SessionRecord,
+)
 from exercises.catalogue import CATALOGUE
 from patients.models import Patient
-from patients.selectors import get_latest_domain_scores
 from plans.models import PlanItem
-from plans.selectors import list_active_plan_items
+from recommendations.engine_rows import EngineRows, Row, list_field_names
 from recommendations.models import RecommendationState
+from therapy_sessions.models import Session
+from therapy_sessions.services import MAX_LOCAL_DATE_OFFSET
+
+SESSION_WINDOW = timedelta(weeks=2)
 
 
-def load_engine_input(patient: Patient) -> EngineInput:
-    plan_items = _load_item_states(list_active_plan_items(patient))
-    decisions = _load_decisions(patient)
-    pain_reports = _load_pain_reports(patient)
-    return EngineInput(
+def load_engine_input(patient: Patient, rows: EngineRows) -> EngineInput:
+    """Convert `rows`, and add the removed items and sessions, whose selection depends on them."""
+    plan_items = [PlanItemState(**row) for row in rows.plan_items]
+    pain_reports = [PainReport(**row) for row in rows.pain_alerts]
+    engine_input = EngineInput(
         catalogue=CATALOGUE,
         plan_items=plan_items,
         removed_items=_load_removed_items(patient, plan_items, pain_reports),
-        domain_scores=get_latest_domain_scores(patient),
-        sessions=_load_sessions(patient, plan_items, decisions),
+        domain_scores=_get_latest_domain_scores(rows.assessments),
         pain_reports=pain_reports,
-        decisions=decisions,
+        decisions=[_build_decision(row) for row in rows.decided_recommendations],
     )
+    return _add_sessions(patient, engine_input)
 
 
-def _load_item_states(plan_items: QuerySet[PlanItem]) -> list[PlanItemState]:
-    field_names = [field.name for field in fields(PlanItemState)]
-    return [PlanItemState(**row) for row in plan_items.values(*field_names)]
+def _get_latest_domain_scores(assessments: list[Row]) -> dict[Domain, DomainScore]:
+    return {
+        Domain(domain): DomainScore(score=score, assessed_at=assessment["created_at"])
+        for assessment in assessments
+        for domain, score in assessment["scores"].items()
+    }
+
+
+def _build_decision(row: Row) -> Decision:
+    return Decision(
+        exercise_id=row["exercise_id"],
+        rule_id=RuleId(row["rule_id"]),
+        kind=ProposalKind(row["kind"]),
+        is_accepted=row["state"] == RecommendationState.ACCEPTED,
+        decided_at=row["closed_at"],
+        cited_pain_report_ids=frozenset(UUID(report["id"]) for report in row["evidence__pain_reports"]),
+    )
 
 
 def _load_removed_items(
@@ -40,47 +69,34 @@ def _load_removed_items(
 ) -> list[PlanItemState]:
     """Return the last state of each removed exercise. Only those with a pain report affect a rule."""
     exercise_ids = {report.exercise_id for report in pain_reports} - {item.exercise_id for item in plan_items}
+    if not exercise_ids:
+        return []
     history = PlanItem.objects.filter(plan__patient=patient, exercise_id__in=exercise_ids)
-    last_states = {item.exercise_id: item for item in _load_item_states(history.order_by("plan__version"))}
+    rows = history.order_by("plan__version").values(*list_field_names(PlanItemState))
+    last_states = {row["exercise_id"]: PlanItemState(**row) for row in rows}
     return list(last_states.values())
 
 
-def _load_pain_reports(patient: Patient) -> list[PainReport]:
-    field_names = [field.name for field in fields(PainReport)]
-    return [PainReport(**row) for row in patient.pain_alerts.values(*field_names)]
+def _add_sessions(patient: Patient, engine_input: EngineInput) -> EngineInput:
+    """Add the last two weeks of practice, and the older evidence of only those items that need it."""
+    if patient.last_session_at is None:
+        return engine_input
+    window_start = patient.last_session_at - SESSION_WINDOW
+    sessions = _load_session_records(patient.sessions.filter(started_at__gt=window_start))
+
+    recent_input = replace(engine_input, sessions=sessions)
+    complete_after = window_start.date() + MAX_LOCAL_DATE_OFFSET
+    is_needed = Q()
+    for item in engine_input.plan_items:
+        if needs_older_sessions(item, recent_input, complete_after):
+            evidence_start = get_evidence_start(item, engine_input.decisions)
+            is_needed |= Q(exercise_id=item.exercise_id, received_at__gt=evidence_start)
+    if not is_needed:
+        return recent_input
+    older_sessions = _load_session_records(patient.sessions.filter(is_needed, started_at__lte=window_start))
+    return replace(engine_input, sessions=older_sessions + sessions)
 
 
-def _load_decisions(patient: Patient) -> list[Decision]:
-    decided_states = [RecommendationState.ACCEPTED, RecommendationState.REJECTED]
-    rows = patient.recommendations.filter(state__in=decided_states).values(
-        "exercise_id",
-        "rule_id",
-        "kind",
-        "state",
-        decided_at=F("closed_at"),
-        pain_reports=F("evidence__pain_reports"),
-    )
-    return [
-        Decision(
-            exercise_id=row["exercise_id"],
-            rule_id=RuleId(row["rule_id"]),
-            kind=ProposalKind(row["kind"]),
-            is_accepted=row["state"] == RecommendationState.ACCEPTED,
-            decided_at=row["decided_at"],
-            cited_pain_report_ids=frozenset(UUID(report["id"]) for report in row["pain_reports"]),
-        )
-        for row in rows
-    ]
-
-
-def _load_sessions(
-    patient: Patient, plan_items: list[PlanItemState], decisions: list[Decision]
-) -> list[SessionRecord]:
-    if not plan_items:
-        return []
-    is_evidence = Q()
-    for item in plan_items:
-        is_evidence |= Q(exercise_id=item.exercise_id, received_at__gt=get_evidence_start(item, decisions))
-    field_names = [field.name for field in fields(SessionRecord)]
-    rows = patient.sessions.filter(is_evidence).annotate(score=F("metrics__score")).values(*field_names)
+def _load_session_records(sessions: QuerySet[Session]) -> list[SessionRecord]:
+    rows = sessions.annotate(score=F("metrics__score")).values(*list_field_names(SessionRecord))
     return [SessionRecord(**row) for row in rows]

@@ -7,7 +7,7 @@ from typing import Any
 
 from babel.dates import format_skeleton
 from babel.lists import format_list
-from babel.numbers import format_decimal
+from babel.numbers import format_decimal, parse_pattern
 
 from core.locales import LOCALES
 from engine.item_rules import TARGET_PERCENT_FOR_RAISE
@@ -16,6 +16,8 @@ from exercises.catalogue import CATALOGUE
 from exercises.labels import DOMAIN_LABELS
 from recommendations.models import Recommendation
 from recommendations.reason_templates import CONCLUSION_TEMPLATES, FINDING_TEMPLATES
+
+NUMBER_PATTERN = parse_pattern("0.#")
 
 
 def format_reason(recommendation: Recommendation, language: str) -> str:
@@ -30,7 +32,7 @@ def _compute_figures(recommendation: Recommendation, language: str) -> dict[str,
     exercise = CATALOGUE[recommendation.exercise_id]
 
     def format_number(value: float) -> str:
-        return format_decimal(value, format="0.#", locale=locale)
+        return format_decimal(value, format=NUMBER_PATTERN, locale=locale)
 
     if recommendation.rule_id == RuleId.UNCOVERED_DOMAIN:
         return {"domain": DOMAIN_LABELS[language][exercise.domain], "domain_score": evidence["domain_score"]}

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Case, Exists, OuterRef, QuerySet, Subquery, When
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Subquery, When
 from django.db.models.functions import Coalesce, Greatest, NullIf
 from django.utils import timezone
 
@@ -37,7 +37,7 @@ def get_recommendations(*, caller: User, recommendation_ids: list[UUID]) -> list
 
 
 def list_patients_due_for_nightly_run() -> QuerySet[Patient]:
-    """Return active patients with 3 sessions, or an expired `high_pain`, since their last engine run."""
+    """Return active patients with 3 new sessions, and unarchived ones with a newly expired `high_pain`."""
     last_run_at = OuterRef("last_engine_run_at")
     new_sessions = Session.objects.filter(patient=OuterRef("pk"), received_at__gt=last_run_at)
     expired_pain_recommendations = Recommendation.objects.filter(
@@ -47,9 +47,8 @@ def list_patients_due_for_nightly_run() -> QuerySet[Patient]:
         closed_at__gt=last_run_at,
     )
     has_enough_sessions = Exists(new_sessions[NIGHTLY_RUN_SESSION_COUNT - 1 :])
-    return Patient.objects.filter(
-        has_enough_sessions | Exists(expired_pain_recommendations), status=PatientStatus.ACTIVE
-    )
+    is_due = Q(has_enough_sessions, status=PatientStatus.ACTIVE) | Q(Exists(expired_pain_recommendations))
+    return Patient.objects.filter(is_due).exclude(status=PatientStatus.ARCHIVED)
 
 
 def _select_caution_pain() -> Case:

@@ -15,24 +15,25 @@ from recommendations.models import Recommendation, RecommendationState
 
 def store_proposals(*, patient: Patient, proposals: list[Proposal]) -> None:
     """Make `proposals` the pending recommendations. One that still holds keeps its id."""
-    pending_by_exercise = {pending.exercise_id: pending for pending in _list_pending(patient)}
-    kept_recommendations = []
+    outdated_by_exercise = {pending.exercise_id: pending for pending in _list_pending(patient)}
     new_proposals = []
     for proposal in proposals:
-        pending = pending_by_exercise.get(proposal.exercise_id)
+        pending = outdated_by_exercise.get(proposal.exercise_id)
         if pending and (pending.rule_id, pending.proposed) == (proposal.rule_id, proposal.proposed):
+            del outdated_by_exercise[proposal.exercise_id]
             pending.evidence = asdict(proposal.evidence)
-            kept_recommendations.append(pending)
+            pending.save(update_fields=["evidence"])
         else:
             new_proposals.append(proposal)
 
-    Recommendation.objects.bulk_update(kept_recommendations, ["evidence"])
-    _expire_recommendations(_list_pending(patient).exclude(id__in=[kept.id for kept in kept_recommendations]))
-    plan_version = get_active_plan_version(patient)
-    Recommendation.objects.bulk_create(
-        Recommendation(patient=patient, plan_version=plan_version, **asdict(proposal))
-        for proposal in new_proposals
-    )
+    if outdated_by_exercise:
+        _expire_recommendations(_list_pending(patient).filter(exercise_id__in=outdated_by_exercise))
+    if new_proposals:
+        plan_version = get_active_plan_version(patient)
+        Recommendation.objects.bulk_create(
+            Recommendation(patient=patient, plan_version=plan_version, **asdict(proposal))
+            for proposal in new_proposals
+        )
 
 
 def expire_pending_recommendations(patient: Patient) -> None:

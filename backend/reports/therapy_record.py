@@ -6,8 +6,7 @@ from datetime import date, timedelta
 from django.utils import timezone
 
 from accounts.models import User
-from patients.models import Patient
-from patients.selectors import get_patient
+from patients.selectors import PatientRow, get_own_profile
 from plans.models import Plan
 from plans.selectors import list_plans
 from therapy_sessions.models import PainAlert, Session
@@ -21,7 +20,7 @@ SESSION_WINDOW = timedelta(weeks=9)
 class TherapyRecord:
     """Each list is ordered oldest first. Only `sessions` is limited to a window."""
 
-    profile: Patient
+    profile: PatientRow
     plans: list[Plan]
     sessions: list[Session]
     practice_dates: list[date]
@@ -31,7 +30,7 @@ class TherapyRecord:
 def get_therapy_record(*, caller: User) -> TherapyRecord:
     sessions = list_sessions(caller=caller)
     return TherapyRecord(
-        profile=get_patient(caller=caller, patient_id=caller.id),
+        profile=get_own_profile(caller=caller),
         plans=list(list_plans(caller=caller).order_by("version")),
         sessions=list(sessions.filter(started_at__gt=timezone.now() - SESSION_WINDOW).order_by("started_at")),
         practice_dates=list(sessions.order_by("local_date").values_list("local_date", flat=True).distinct()),

@@ -11,6 +11,7 @@ from patients.models import Patient, PatientStatus
 from plans.selectors import get_active_plan_version
 from plans.services import PlanItemInput
 from therapy_sessions.models import Session
+from therapy_sessions.patient_summary import add_session_to_summary
 from workflows.publish_plan import publish_plan
 
 PASSWORD = "correct horse battery"
@@ -65,6 +66,7 @@ class SessionFactory(DjangoModelFactory):
 
     class Meta:
         model = Session
+        skip_postgeneration_save = True
 
     id = factory.LazyFunction(uuid4)
     patient = factory.SelfAttribute("plan_item.plan.patient")
@@ -77,6 +79,10 @@ class SessionFactory(DjangoModelFactory):
     metrics = {"score": 85, "repetitionCount": 120}
     effort = 2
     pain = 0
+
+    @factory.post_generation
+    def update_patient_summary(self, create, extracted):
+        add_session_to_summary(patient=Patient.objects.get(pk=self.patient_id), session=self)
 
 
 def build_item_input(**overrides):

@@ -11,6 +11,7 @@ from patients.models import Patient
 from patients.services import lock_patient, publish_patient_change
 from plans.models import PlanItem
 from therapy_sessions.models import PainAlert
+from therapy_sessions.patient_summary import refresh_pain_summary
 from therapy_sessions.services import MAX_SESSION_AGE
 
 # Mail leaves the clinic's systems, so it holds no name and no health data.
@@ -44,6 +45,7 @@ def create_pain_alert(
     if alert.patient_id != patient.pk:
         raise IdConflictError
     if is_created:
+        refresh_pain_summary(patient)
         subject, body = ALERT_MAIL_TEMPLATES[patient.therapist.language]
         queue_mail(recipient=patient.therapist.email, subject=subject, body=body)
     return alert, is_created
@@ -64,5 +66,6 @@ def acknowledge_pain_alert(*, alert: PainAlert, acknowledged_by: User, note: str
     alert.acknowledged_by = acknowledged_by
     alert.note = note
     alert.save()
+    refresh_pain_summary(patient)
     publish_patient_change(patient)
     return alert

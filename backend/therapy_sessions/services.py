@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
+from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from accounts.models import User
@@ -12,8 +13,12 @@ from headsets.models import Headset
 from patients.models import Patient
 from plans.models import PlanItem
 from therapy_sessions.models import Session
+from therapy_sessions.patient_summary import add_session_to_summary
 
 MAX_SESSION_AGE = timedelta(days=365)
+# How far `local_date` can be ahead of the UTC date of `started_at`: a day for the sender's UTC
+# offset, and the day that _resolve_start tolerates.
+MAX_LOCAL_DATE_OFFSET = timedelta(days=2)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -46,29 +51,35 @@ def create_session(
     _validate_against_exercise(session_input, CATALOGUE[plan_item.exercise_id])
     _validate_headset(session_input, patient)
     started_at, local_date = _resolve_start(session_input)
-    session, is_created = Session.objects.get_or_create(
+    session = Session(
         id=session_input.id,
-        defaults={
-            "patient": patient,
-            "plan_item": plan_item,
-            "exercise_id": plan_item.exercise_id,
-            "level": session_input.level or plan_item.level,
-            "device": session_input.device,
-            "headset_id": session_input.headset_id,
-            "supervised_by": recorded_by if recorded_by.is_therapist else None,
-            "therapist_note": session_input.therapist_note if recorded_by.is_therapist else "",
-            "started_at": started_at.astimezone(UTC),
-            "local_date": local_date,
-            "duration_sec": session_input.duration_sec,
-            "metrics": session_input.metrics,
-            "effort": session_input.effort,
-            "pain": session_input.pain,
-            "mood": session_input.mood,
-        },
+        patient=patient,
+        plan_item=plan_item,
+        exercise_id=plan_item.exercise_id,
+        level=session_input.level or plan_item.level,
+        device=session_input.device,
+        headset_id=session_input.headset_id,
+        supervised_by=recorded_by if recorded_by.is_therapist else None,
+        therapist_note=session_input.therapist_note if recorded_by.is_therapist else "",
+        started_at=started_at.astimezone(UTC),
+        local_date=local_date,
+        duration_sec=session_input.duration_sec,
+        metrics=session_input.metrics,
+        effort=session_input.effort,
+        pain=session_input.pain,
+        mood=session_input.mood,
     )
-    if session.patient_id != patient.pk:
-        raise IdConflictError
-    return session, is_created
+    # Nearly every id is new, so inserting first saves the query that get_or_create starts with.
+    try:
+        with transaction.atomic():
+            session.save(force_insert=True)
+    except IntegrityError as error:
+        stored_session = Session.objects.get(id=session.id)
+        if stored_session.patient_id != patient.pk:
+            raise IdConflictError from error
+        return stored_session, False
+    add_session_to_summary(patient=patient, session=session)
+    return session, True
 
 
 def _validate_against_exercise(session_input: SessionInput, exercise: Exercise) -> None:

@@ -4,9 +4,10 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.models import User
+from exercises.catalogue import ExerciseDevice
 from headsets.job_states import acknowledge_result
-from patients.services import lock_patient, publish_patient_change
-from plans.selectors import resolve_plan_item_field
+from patients.services import publish_patient_change
+from plans.services import lock_patient_by_plan_item
 from therapy_sessions.models import MIN_ALERT_PAIN, PainAlert, Session
 from therapy_sessions.pain_alerts import create_pain_alert
 from therapy_sessions.services import SessionInput, create_session
@@ -16,15 +17,15 @@ from workflows.run_engine import refresh_recommendations
 @transaction.atomic
 def record_session(*, caller: User, session_input: SessionInput) -> tuple[Session, bool]:
     """Store a session once, however often it is sent. Return it and whether its id was new."""
-    plan_item = resolve_plan_item_field(caller=caller, plan_item_id=session_input.plan_item_id)
-    patient = lock_patient(plan_item.plan.patient_id)
+    patient, plan_item = lock_patient_by_plan_item(caller=caller, plan_item_id=session_input.plan_item_id)
     session, is_created = create_session(
         patient=patient, plan_item=plan_item, recorded_by=caller, session_input=session_input
     )
     if not is_created:
         return session, False
 
-    acknowledge_result(patient=patient, job_id=session.id)
+    if session.device == ExerciseDevice.HEADSET:
+        acknowledge_result(patient=patient, job_id=session.id)
     has_high_pain = session.pain >= MIN_ALERT_PAIN
     if has_high_pain:
         create_pain_alert(
@@ -45,8 +46,7 @@ def record_pain(
     *, caller: User, alert_id: UUID, plan_item_id: UUID, pain: int, local_date: date | None = None
 ) -> tuple[PainAlert, bool]:
     """Raise an alert for an exercise that ended too early to be a session. Idempotent on `alert_id`."""
-    plan_item = resolve_plan_item_field(caller=caller, plan_item_id=plan_item_id)
-    patient = lock_patient(plan_item.plan.patient_id)
+    patient, plan_item = lock_patient_by_plan_item(caller=caller, plan_item_id=plan_item_id)
     alert, is_created = create_pain_alert(
         patient=patient, plan_item=plan_item, alert_id=alert_id, pain=pain, local_date=local_date
     )

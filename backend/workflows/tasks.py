@@ -9,11 +9,12 @@ from accounts.lockout import delete_expired_counters
 from patients.models import Patient
 from recommendations.selectors import list_patients_due_for_nightly_run
 from workflows.delete_patient import delete_patient_if_overdue
-from workflows.run_engine import run_engine
+from workflows.run_engine import run_engine_for_each
 
 logger = logging.getLogger(__name__)
 
-NIGHTLY_BATCH_SIZE = 100
+# A write to a patient waits for their whole batch.
+NIGHTLY_BATCH_SIZE = 50
 
 
 @shared_task
@@ -27,12 +28,7 @@ def run_nightly_engine() -> None:
 @shared_task
 def run_engine_batch(patient_ids: list[UUID]) -> None:
     """Run the engine for those of `patient_ids` who are still due, so a repeated batch does nothing."""
-    for patient in list_patients_due_for_nightly_run().filter(pk__in=patient_ids):
-        try:
-            run_engine(patient=patient)
-        except Exception:
-            # The patient stays due for the next night, and the rest of the batch still runs.
-            logger.exception("Engine run failed for patient_id=%s", patient.pk)
+    run_engine_for_each(list_patients_due_for_nightly_run().filter(pk__in=patient_ids))
 
 
 @shared_task

@@ -6,19 +6,18 @@ from rest_framework import serializers
 
 from accounts.models import Language
 from api.pagination import PageQuerySerializer
-from api.serializers.base import CamelCaseSerializer
+from api.serializers.base import CamelCaseSerializer, FlatListSerializer
 from exercises.catalogue import Discipline
 from patients.models import AffectedSide, NeglectSide, PatientStatus
-from reports.patient_overview import compute_adherence_percent
 
 
 class PatientProfileSerializer(CamelCaseSerializer):
     """What a patient may see of their own record."""
 
-    id = serializers.UUIDField(source="pk")
-    display_name = serializers.CharField(source="user.display_name")
-    language = serializers.ChoiceField(Language.values, source="user.language")
-    therapist_name = serializers.CharField(source="therapist.display_name")
+    id = serializers.UUIDField()
+    display_name = serializers.CharField()
+    language = serializers.ChoiceField(Language.values)
+    therapist_name = serializers.CharField()
     status = serializers.ChoiceField(PatientStatus.values)
     affected_side = serializers.ChoiceField(AffectedSide.values)
     neglect_side = serializers.ChoiceField(NeglectSide.values, allow_null=True)
@@ -38,7 +37,7 @@ class PatientSerializer(PatientProfileSerializer):
     precautions = serializers.CharField()
     invite_code = serializers.CharField(allow_null=True)
     invite_expires_at = serializers.DateTimeField(allow_null=True)
-    adherence_percent = serializers.SerializerMethodField("get_adherence_percent")
+    adherence_percent = serializers.IntegerField(allow_null=True, read_only=True)
     recent_duration_sec = serializers.IntegerField()
     recent_mean_effort = serializers.FloatField(allow_null=True)
     last_session_at = serializers.DateTimeField(allow_null=True)
@@ -50,10 +49,8 @@ class PatientSerializer(PatientProfileSerializer):
     has_low_mood = serializers.BooleanField()
     needs_attention = serializers.BooleanField()
 
-    def get_adherence_percent(self, patient: Any) -> int | None:
-        return compute_adherence_percent(
-            practised_sec=patient.recent_duration_sec, planned_minutes=patient.planned_weekly_minutes
-        )
+    class Meta:
+        list_serializer_class = FlatListSerializer
 
 
 class PatientCountsSerializer(CamelCaseSerializer):

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from api.pagination import PatientPageQuerySerializer
-from api.serializers.base import CamelCaseSerializer
+from api.serializers.base import CamelCaseSerializer, FlatListSerializer
 from exercises.catalogue import CATALOGUE
 from plans.models import PlanItemDevice, PlanStatus
 from plans.services import PlanItemInput
@@ -19,6 +19,9 @@ class PlanItemSerializer(CamelCaseSerializer):
     device = serializers.ChoiceField(PlanItemDevice.values)
     patient_instructions = serializers.CharField()
     requires_assistance = serializers.BooleanField()
+
+    class Meta:
+        list_serializer_class = FlatListSerializer
 
 
 class PlanSerializer(CamelCaseSerializer):

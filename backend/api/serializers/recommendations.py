@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from api.pagination import PatientPageQuerySerializer
-from api.serializers.base import CamelCaseSerializer
+from api.serializers.base import CamelCaseSerializer, FlatListSerializer
 from engine.types import ProposalKind, RuleId
 from exercises.catalogue import CATALOGUE
 from recommendations.models import Recommendation, RecommendationState
@@ -16,6 +16,9 @@ class EvidenceSessionSerializer(CamelCaseSerializer):
     score = serializers.FloatField(allow_null=True)
     effort = serializers.IntegerField()
     pain = serializers.IntegerField()
+
+    class Meta:
+        list_serializer_class = FlatListSerializer
 
 
 class EvidencePainReportSerializer(CamelCaseSerializer):

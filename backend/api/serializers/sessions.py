@@ -1,7 +1,13 @@
 from rest_framework import serializers
 
 from api.pagination import PatientPageQuerySerializer
-from api.serializers.base import CamelCaseSerializer, KeyedDictField, NumberField, OffsetDateTimeField
+from api.serializers.base import (
+    CamelCaseSerializer,
+    FlatListSerializer,
+    KeyedDictField,
+    NumberField,
+    OffsetDateTimeField,
+)
 from exercises.catalogue import CATALOGUE, ExerciseDevice
 from therapy_sessions.models import MAX_SESSION_DURATION_SEC, MIN_SESSION_DURATION_SEC
 
@@ -35,6 +41,9 @@ class OwnSessionSerializer(CamelCaseSerializer):
     effort = serializers.IntegerField()
     pain = serializers.IntegerField()
     mood = serializers.IntegerField(allow_null=True)
+
+    class Meta:
+        list_serializer_class = FlatListSerializer
 
 
 class SessionSerializer(OwnSessionSerializer):

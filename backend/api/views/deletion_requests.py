@@ -7,6 +7,7 @@ from api.permissions import IsPatient
 from api.requests import get_caller
 from api.serializers.patients import PatientProfileSerializer
 from patients.deletion_requests import request_deletion, withdraw_deletion_request
+from patients.selectors import get_own_profile
 
 
 class DeletionRequestView(APIView):
@@ -14,10 +15,10 @@ class DeletionRequestView(APIView):
 
     @extend_schema(operation_id="requestDeletion", request=None, responses=PatientProfileSerializer)
     def post(self, request: Request) -> Response:
-        patient = request_deletion(patient_id=get_caller(request).id)
-        return Response(PatientProfileSerializer(patient).data)
+        request_deletion(patient_id=get_caller(request).id)
+        return Response(PatientProfileSerializer(get_own_profile(caller=get_caller(request))).data)
 
     @extend_schema(operation_id="withdrawDeletionRequest", responses={200: PatientProfileSerializer})
     def delete(self, request: Request) -> Response:
-        patient = withdraw_deletion_request(patient_id=get_caller(request).id)
-        return Response(PatientProfileSerializer(patient).data)
+        withdraw_deletion_request(patient_id=get_caller(request).id)
+        return Response(PatientProfileSerializer(get_own_profile(caller=get_caller(request))).data)

@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import UUID, uuid4
 
 from drf_spectacular.utils import extend_schema
@@ -20,7 +21,12 @@ from api.views.base import get_creation_status
 from patients.invites import regenerate_invite
 from patients.selectors import get_patient
 from patients.services import create_patient, update_patient
-from reports.patient_overview import count_patients, get_patient_overview, list_patient_overviews
+from reports.patient_overview import (
+    count_patients,
+    get_patient_overview,
+    list_patient_overviews,
+    search_patient_ids,
+)
 from workflows.archive_patient import archive_patient, restore_patient
 from workflows.delete_patient import delete_patient
 
@@ -36,8 +42,10 @@ class PatientListView(APIView):
     def get(self, request: Request) -> Response:
         filters = parse_query(request, PatientQuerySerializer)
         page = filters.pop("page")
-        patients = list_patient_overviews(caller=get_caller(request), **filters)
-        return build_page_response(request, patients, page, PatientSerializer)
+        caller = get_caller(request)
+        patient_ids = search_patient_ids(caller=caller, **filters)
+        load_rows = partial(list_patient_overviews, caller=caller)
+        return build_page_response(request, patient_ids, page, PatientSerializer, load_rows)
 
     @extend_schema(
         operation_id="createPatient",

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from tests.bodies import build_pain_alert_body
+from tests.bodies import build_pain_alert_body, build_session_body
 from tests.clients import create_client
 from tests.factories import (
     PatientFactory,
@@ -68,6 +68,73 @@ def test_three_low_moods_in_a_row_need_attention(patient, moods, expected):
         SessionFactory(plan_item=item, mood=mood)
 
     assert get_overview(patient)["needsAttention"] is expected
+
+
+def upload_session(client, plan_item, *, age_days, **fields):
+    started_at = timezone.now() - timedelta(days=age_days)
+    return client.post(
+        "/sessions", build_session_body(plan_item, startedAt=started_at.isoformat(), **fields)
+    ).json()
+
+
+def test_late_upload_keeps_the_time_of_the_latest_session(patient, patient_client):
+    item = publish_item(patient)
+    latest_session = upload_session(patient_client, item, age_days=1)
+
+    upload_session(patient_client, item, age_days=5)
+
+    assert get_overview(patient)["lastSessionAt"] == latest_session["startedAt"]
+
+
+@pytest.mark.parametrize(("age_days", "expected"), [(2, False), (6, True)])
+def test_late_good_mood_counts_at_the_time_of_its_session(patient, patient_client, age_days, expected):
+    item = publish_item(patient)
+    for low_mood_age_days in (5, 3, 1):
+        upload_session(patient_client, item, age_days=low_mood_age_days, mood=1)
+
+    upload_session(patient_client, item, age_days=age_days, mood=5)
+
+    assert get_overview(patient)["hasLowMood"] is expected
+
+
+def test_acknowledgement_leaves_the_other_alerts_in_the_badge(patient, therapist_client):
+    item = publish_item(patient)
+    therapist_client.post("/pain-alerts", build_pain_alert_body(item, pain=7))
+    alert = therapist_client.post("/pain-alerts", build_pain_alert_body(item, pain=9)).json()
+
+    therapist_client.post(f"/pain-alerts/{alert['id']}/acknowledge", {})
+
+    overview = get_overview(patient)
+    assert (overview["openPainAlertCount"], overview["maxOpenPain"]) == (1, 7)
+
+
+def test_later_plan_version_is_not_a_new_plan(patient, advance_clock):
+    publish_item(patient)
+    advance_clock(timedelta(days=8))
+
+    publish_item(patient)
+
+    assert get_overview(patient)["isPlanNew"] is False
+
+
+def test_emptied_plan_ends_inactivity(patient, advance_clock):
+    publish_item(patient)
+    advance_clock(timedelta(days=8))
+
+    publish_items(patient)
+
+    assert get_overview(patient)["isInactive"] is False
+
+
+@pytest.mark.parametrize("flag_name", ["isPlanNew", "isInactive", "hasLowMood", "needsAttention"])
+def test_flag_is_false_without_a_plan(patient, flag_name):
+    assert get_overview(patient)[flag_name] is False
+
+
+def test_listed_patient_equals_the_single_one(patient, therapist_client):
+    SessionFactory(plan_item=publish_item(patient))
+
+    assert therapist_client.get("/patients").json()["results"] == [get_overview(patient)]
 
 
 def test_patient_with_a_pain_alert_is_listed_first(therapist, therapist_client):

@@ -129,3 +129,10 @@ def test_patient_never_receives_the_therapist_note(patient_client, plan_item, pa
 
     assert str(session.id) in response_text
     assert "Private observation" not in response_text
+
+
+def test_listed_session_equals_the_single_one(patient, therapist_client):
+    body = build_session_body(publish_item(patient), mood=3, therapistNote="Steady")
+    session = therapist_client.post("/sessions", body).json()
+
+    assert therapist_client.get("/sessions").json()["results"] == [session]

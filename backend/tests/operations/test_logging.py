@@ -18,7 +18,7 @@ def format_as_configured(record):
 
 def test_failed_request_logs_the_error_type_without_its_values(therapist_client, caplog, monkeypatch):
     monkeypatch.setattr(
-        "api.views.patients.list_patient_overviews", lambda search, caller: raise_integrity_error(search)
+        "api.views.patients.search_patient_ids", lambda search, caller: raise_integrity_error(search)
     )
     therapist_client.raise_request_exception = False
 

@@ -26,8 +26,10 @@ def test_run_skips_a_patient_who_is_not_active(db):
     assert patient.recommendations.count() == 0
 
 
-def test_run_repeats_a_pain_recommendation_that_expired_undecided(patient, patient_client):
-    patient_client.post("/pain-alerts", build_pain_alert_body(publish_item(patient)))
+@pytest.mark.parametrize("status", ["active", "invited"])
+def test_run_repeats_a_pain_recommendation_that_expired_undecided(therapist, therapist_client, status):
+    patient = PatientFactory(therapist=therapist, status=status)
+    therapist_client.post("/pain-alerts", build_pain_alert_body(publish_item(patient)))
     publish_item(patient)
 
     run_nightly_engine()
