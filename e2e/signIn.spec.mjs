@@ -138,3 +138,27 @@ test("a therapist's sign-in keeps a locked patient's unsent session", async ({
     .poll(() => listSessions(therapist, patient))
     .toMatchObject([{supervised: false}]);
 });
+
+test.describe("when a patient's first record fails to load", () => {
+  test.beforeEach(async ({page, patient}) => {
+    await page.route('**/api/me/therapy', route => route.abort());
+    await page.goto('/');
+    await submitInviteCode(page, patient.inviteCode);
+    await submitPin(page);
+    await submitPin(page);
+    await expect(getButton(page, 'Try again')).toBeVisible();
+  });
+
+  test('Help opens', async ({page}) => {
+    await tapButton(page, 'Get help');
+
+    await expect(getButton(page, /999/)).toBeVisible();
+  });
+
+  test('they can sign out', async ({page}) => {
+    await tapButton(page, 'Sign out');
+    await tapButton(page.getByRole('dialog'), 'Sign out');
+
+    await expect(getHeading(page, 'Welcome back')).toBeVisible();
+  });
+});

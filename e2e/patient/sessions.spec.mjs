@@ -14,6 +14,7 @@ import {
   startExercise,
   tapTargets,
 } from '../support/player.mjs';
+import {readDeviceStorage} from '../therapist/steps.mjs';
 
 const DAY_MS = 24 * 3600 * 1000;
 
@@ -85,6 +86,26 @@ test('a session that a crash interrupted is saved at the next start', async ({
   await expect
     .poll(() => listSessions(therapist, patient))
     .toMatchObject([{metrics: {repetitionCount: 3}}]);
+});
+
+test('"It hurts" under 30 s can be rated after a crash on the ratings', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await startExercise(page);
+  await tapButton(page, 'Pause');
+  await tapButton(page, 'It hurts');
+  await expect.poll(() => readDeviceStorage(page)).toContain('/checkpoints/');
+  await page.reload();
+  await submitPin(page);
+
+  await tapButton(page, 'Rate and save');
+  await answerRating(page, 'Did it hurt?', 8);
+
+  await expect
+    .poll(() => therapist.api.get(`/patients/${patient.id}`))
+    .toMatchObject({openPainAlertCount: 1});
 });
 
 test('a session that spans midnight counts for the day of its start', async ({
