@@ -1,13 +1,20 @@
 import {createContext, useCallback, useContext, useState} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet, useWindowDimensions} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
+const WIDTH_SHARE = 0.92;
+const MAX_WIDTH_DP = 480;
 const TOAST_DURATION_MS = 4000;
 
 const ToastContext = createContext(null);
 
 export const ToastProvider = ({children}) => {
   const [toast, setToast] = useState({message: '', isVisible: false});
+  // On iOS, Paper applies maxWidth to an inner view only.
+  const width = Math.min(
+    WIDTH_SHARE * useWindowDimensions().width,
+    MAX_WIDTH_DP,
+  );
 
   const showToast = useCallback(message => {
     setToast({message, isVisible: true});
@@ -23,7 +30,7 @@ export const ToastProvider = ({children}) => {
         duration={TOAST_DURATION_MS}
         onDismiss={() => setToast({...toast, isVisible: false})}
         wrapperStyle={styles.wrapper}
-        style={styles.snackbar}>
+        style={[styles.snackbar, {width}]}>
         {toast.message}
       </Snackbar>
     </ToastContext>
@@ -36,5 +43,5 @@ export const useToast = () => useContext(ToastContext);
 const styles = StyleSheet.create({
   // Clears a screen's footer and the tab bar.
   wrapper: {bottom: 84, alignItems: 'center', pointerEvents: 'none'},
-  snackbar: {borderRadius: 12, width: '92%', maxWidth: 480},
+  snackbar: {borderRadius: 12},
 });
