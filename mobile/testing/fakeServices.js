@@ -52,6 +52,7 @@ export const createFakeHttpOptions = routes => ({
 
 export const createFakeServices = (routes = {}) => ({
   httpOptions: createFakeHttpOptions(routes),
+  backButton: {subscribe: jest.fn(() => () => {})},
   connectivity: {subscribe: () => () => {}},
   files: createFakeFiles(),
   haptics: {playHit: jest.fn(), playSuccess: jest.fn()},

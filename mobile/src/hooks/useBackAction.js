@@ -1,19 +1,20 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 
-/** Calls `onBack` instead of leaving the screen when Android's back is pressed. */
+import {useServices} from '../context/ServicesContext';
+
+/**
+ * Calls `onBack` instead of leaving the screen when Android's back is pressed.
+ * The navigator's own events would miss a press on a stack's first screen.
+ */
 export const useBackAction = onBack => {
-  const navigation = useNavigation();
+  const {backButton} = useServices();
+  const isFocused = useIsFocused();
   const handleBack = useEffectEvent(onBack);
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', event => {
-        if (event.data.action.type === 'GO_BACK') {
-          event.preventDefault();
-          handleBack();
-        }
-      }),
-    [navigation],
-  );
+  useEffect(() => {
+    if (isFocused) {
+      return backButton.subscribe(() => handleBack());
+    }
+  }, [backButton, isFocused]);
 };
