@@ -10,7 +10,7 @@ import PillButton from '../shared/PillButton';
 /** Lets the patient confirm the repetitions of the set, or lower them first. */
 const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
   const {t} = useTranslation();
-  const {neglectSide, isShort} = useTheme();
+  const {neglectSide, isShort, isCramped} = useTheme();
   const [count, setCount] = useState(set.repetitionCount);
   // Two fingers can tap before React renders, which must not record the set twice.
   const isConfirmed = useRef(false);
@@ -45,7 +45,7 @@ const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
           onTap={() => changeCount(count - 1)}
         />
         <AppText
-          variant="title"
+          variant={isCramped ? 'heading' : 'title'}
           align="center"
           aria-live="polite"
           style={styles.count}>
