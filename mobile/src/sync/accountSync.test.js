@@ -51,3 +51,19 @@ it('removes the checkpoint of an uploaded session', async () => {
 
   expect(await storage.getAllKeys()).toEqual([]);
 });
+
+it('keeps a fetched record that a full disk cannot store', async () => {
+  const storage = createFakeStorage();
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+  // Outside production, the persister logs a failed write.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const sync = startSync(storage);
+
+  await fetchRecord(sync, async () => buildTherapyRecord());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sync.queryClient.getQueryState(queryKeys.therapyRecord).status).toBe(
+    'success',
+  );
+});
