@@ -25,9 +25,9 @@ export const createTouchscreen = async page => {
     const move = point => dispatchEvent('touchMove', point);
     const lift = () => dispatchEvent('touchEnd', position);
     const stopAndLift = async () => {
- await setTimeout(STANDSTILL_MS);
- await lift();
-};
+      await setTimeout(STANDSTILL_MS);
+      await lift();
+    };
     const tap = async locator => {
       await press(await getCenter(locator));
       await lift();
