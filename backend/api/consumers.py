@@ -22,6 +22,7 @@ class LiveEventConsumer(AsyncJsonWebsocketConsumer):
     """
 
     access_token: str | None = None
+    device_id = ""
     is_closed = False
 
     async def connect(self) -> None:
@@ -50,7 +51,7 @@ class LiveEventConsumer(AsyncJsonWebsocketConsumer):
     async def send_event(self, message: dict[str, Any]) -> None:
         if message["event"]["type"] == "access.changed":
             await self._authenticate_or_close()
-        elif not self.is_closed:
+        elif not self.is_closed and message.get("excluded_device_id") != self.device_id:
             await self.send_json(message["event"])
 
     async def disconnect(self, code: int) -> None:
@@ -62,6 +63,7 @@ class LiveEventConsumer(AsyncJsonWebsocketConsumer):
         except UnauthenticatedError:
             await self._close_once(UNAUTHENTICATED_CLOSE_CODE)
             return None
+        self.device_id = str(device.id)
         return device.user
 
     def _schedule_close(self, delay_sec: float, code: int) -> None:

@@ -27,6 +27,12 @@ def get_user_group_name(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
-def publish_live_event(*, group_names: list[str], event_type: str, record_id: UUID) -> None:
+def publish_live_event(
+    *, group_names: list[str], event_type: str, record_id: UUID, excluded_device_id: UUID | None = None
+) -> None:
     """Tell the sockets in `group_names` that a record changed. The event holds only its type and id."""
-    transaction.on_commit(lambda: send_live_event.delay(group_names, event_type, str(record_id)), robust=True)
+    device_id = str(excluded_device_id) if excluded_device_id else None
+    transaction.on_commit(
+        lambda: send_live_event.delay(group_names, event_type, str(record_id), excluded_device_id=device_id),
+        robust=True,
+    )

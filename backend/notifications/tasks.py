@@ -33,7 +33,13 @@ def _send_and_delete_mail(mail_id: int) -> None:
 
 
 @shared_task
-def send_live_event(group_names: list[str], event_type: str, record_id: str) -> None:
-    message = {"type": "send.event", "event": {"type": event_type, "id": record_id}}
+def send_live_event(
+    group_names: list[str], event_type: str, record_id: str, excluded_device_id: str | None = None
+) -> None:
+    message = {
+        "type": "send.event",
+        "event": {"type": event_type, "id": record_id},
+        "excluded_device_id": excluded_device_id,
+    }
     for group_name in group_names:
         async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(group_name, message)

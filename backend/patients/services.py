@@ -44,11 +44,18 @@ def require_unarchived_patient(patient: Patient) -> None:
         )
 
 
-def publish_patient_change(patient: Patient, *, is_visible_to_patient: bool = True) -> None:
+def publish_patient_change(
+    patient: Patient, *, is_visible_to_patient: bool = True, excluded_device_id: UUID | None = None
+) -> None:
     group_names = [get_clinic_group_name(patient.clinic_id)]
     if is_visible_to_patient:
         group_names.append(get_user_group_name(patient.pk))
-    publish_live_event(group_names=group_names, event_type="patient.changed", record_id=patient.pk)
+    publish_live_event(
+        group_names=group_names,
+        event_type="patient.changed",
+        record_id=patient.pk,
+        excluded_device_id=excluded_device_id,
+    )
 
 
 @transaction.atomic

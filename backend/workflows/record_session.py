@@ -15,8 +15,13 @@ from workflows.run_engine import refresh_recommendations
 
 
 @transaction.atomic
-def record_session(*, caller: User, session_input: SessionInput) -> tuple[Session, bool]:
-    """Store a session once, however often it is sent. Return it and whether its id was new."""
+def record_session(
+    *, caller: User, session_input: SessionInput, device_id: UUID | None = None
+) -> tuple[Session, bool]:
+    """Store a session once, however often it is sent. Return it and whether its id was new.
+
+    The uploading `device_id` gets no live event: it refreshes once, after its whole queue.
+    """
     patient, plan_item = lock_patient_by_plan_item(caller=caller, plan_item_id=session_input.plan_item_id)
     session, is_created = create_session(
         patient=patient, plan_item=plan_item, recorded_by=caller, session_input=session_input
@@ -37,7 +42,7 @@ def record_session(*, caller: User, session_input: SessionInput) -> tuple[Sessio
         )
     if has_high_pain or session.supervised:
         refresh_recommendations(patient)
-    publish_patient_change(patient)
+    publish_patient_change(patient, excluded_device_id=device_id)
     return session, True
 
 

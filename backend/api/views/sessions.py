@@ -1,3 +1,4 @@
+from typing import cast
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -5,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.models import User
+from accounts.models import Device, User
 from api.pagination import build_page_response, describe_page
 from api.permissions import IsUser
 from api.requests import get_caller, parse_body, parse_query
@@ -44,7 +45,9 @@ class SessionListView(APIView):
     def post(self, request: Request) -> Response:
         caller = get_caller(request)
         session_input = SessionInput(**parse_body(request, NewSessionSerializer))
-        session, is_created = record_session(caller=caller, session_input=session_input)
+        session, is_created = record_session(
+            caller=caller, session_input=session_input, device_id=cast(Device, request.auth).id
+        )
         return Response(_get_serializer_class(caller)(session).data, status=get_creation_status(is_created))
 
 

@@ -61,7 +61,7 @@ def test_deletion_notifies_the_sockets_of_the_patient_and_the_clinic(
     patient, therapist_client, monkeypatch, django_capture_on_commit_callbacks
 ):
     events = []
-    monkeypatch.setattr(send_live_event, "delay", lambda *event: events.append(event))
+    monkeypatch.setattr(send_live_event, "delay", lambda *event, **options: events.append(event))
 
     with django_capture_on_commit_callbacks(execute=True):
         therapist_client.delete(f"/patients/{patient.pk}")

@@ -61,6 +61,27 @@ async def test_session_event_holds_only_a_type_and_an_id(therapist_socket, patie
     assert await receive_output(therapist_socket) == {"type": "patient.changed", "id": str(patient.pk)}
 
 
+async def test_device_gets_no_event_for_its_own_session(patient_socket, patient, patient_token, admin_client):
+    plan_item = await call_in_thread(publish_item, patient)
+    await receive_output(patient_socket)
+
+    await call_in_thread(
+        create_client(access_token=patient_token).post, "/sessions", build_session_body(plan_item)
+    )
+    await change_clinic_number(admin_client)
+
+    assert (await receive_output(patient_socket))["type"] == "clinic.changed"
+
+
+async def test_second_device_gets_an_event_for_a_session(patient_socket, patient, patient_client):
+    plan_item = await call_in_thread(publish_item, patient)
+    await receive_output(patient_socket)
+
+    await call_in_thread(patient_client.post, "/sessions", build_session_body(plan_item))
+
+    assert (await receive_output(patient_socket))["type"] == "patient.changed"
+
+
 async def test_patient_gets_no_event_for_an_assessment(patient_socket, patient, admin_client):
     await call_in_thread(
         admin_client.post, "/assessments", {"patientId": patient.pk, "scores": {"memory": 3}}
