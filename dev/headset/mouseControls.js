@@ -2,11 +2,11 @@ import {Euler, Quaternion, Vector3} from 'three';
 
 // Within touching distance of every panel and board.
 const FINGERTIP_DISTANCE_M = 0.505;
-// iwer positions a hand by its ray's origin. This leads from there to the right index fingertip.
+// iwer positions a hand by its ray's origin. This is the offset from there to the right index fingertip.
 const FINGERTIP_OFFSET_M = {x: -0.034, y: 0.064, z: -0.033};
 const FIELD_OF_VIEW_RAD = 1.35;
 const TURN_STEP_RAD = 0.08;
-const TURNS = {
+const TURNS_BY_KEY = {
   ArrowLeft: {pitch: 0, yaw: 1},
   ArrowRight: {pitch: 0, yaw: -1},
   ArrowUp: {pitch: 1, yaw: 0},
@@ -51,9 +51,9 @@ export const attachMouseControls = device => {
     if (!device.activeSession) {
       return;
     }
-    if (event.code in TURNS) {
-      headRotation.x += TURNS[event.code].pitch * TURN_STEP_RAD;
-      headRotation.y += TURNS[event.code].yaw * TURN_STEP_RAD;
+    if (event.code in TURNS_BY_KEY) {
+      headRotation.x += TURNS_BY_KEY[event.code].pitch * TURN_STEP_RAD;
+      headRotation.y += TURNS_BY_KEY[event.code].yaw * TURN_STEP_RAD;
     } else if (event.code === 'KeyH') {
       side = side === 'right' ? 'left' : 'right';
     } else if (event.code === 'Space') {

@@ -120,7 +120,7 @@ export const createViewer = async client => {
 
   xr.addEventListener('sessionend', () => {
     client.setWorn(false);
-    client.getState().player?.leave();
+    client.getState().player?.exit();
   });
 
   renderer.setAnimationLoop(renderFrame);

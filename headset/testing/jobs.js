@@ -14,17 +14,17 @@ export const buildJob = fields => ({
   ...fields,
 });
 
-export const HIT = {type: 'selection', item: {kind: 'target'}};
+export const HIT_RESULT = {type: 'selection', item: {kind: 'target'}};
 
-/** Leads a job without calibration to its playing phase, on fake timers. */
+/** Advances a job without calibration to its playing phase, on fake timers. */
 export const startPlaying = async player => {
   player.confirmSymbol();
   player.start();
   await jest.advanceTimersByTimeAsync(3000);
 };
 
-/** Lets `durationSec` pass on fake timers, with input in every second. */
-export const playFor = async (player, durationSec) => {
+/** Advances the fake timers by `durationSec`, with input in every second. */
+export const simulateInput = async (player, durationSec) => {
   for (let second = 0; second < durationSec; second += 1) {
     player.recordInput();
     await jest.advanceTimersByTimeAsync(1000);

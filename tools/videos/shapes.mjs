@@ -10,7 +10,7 @@ import {
 import {colors, tones} from './theme.mjs';
 
 export const FRAME = {x: 480, y: 360, width: 960, height: 720};
-const PICTURE_SIZE = 32;
+const PICTURE_SIZE_PX = 32;
 const BURST_DURATION_MS = 450;
 
 export const drawBox = (
@@ -35,7 +35,7 @@ export const drawPicture = (name, center, size) => {
   }
   return drawScaled(
     {x: center.x - size / 2, y: center.y - size / 2},
-    size / PICTURE_SIZE,
+    size / PICTURE_SIZE_PX,
     [collection.icons[name].body],
   );
 };

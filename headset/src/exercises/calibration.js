@@ -1,18 +1,18 @@
 import {InstancedMesh, Matrix4, MeshBasicMaterial, SphereGeometry} from 'three';
 
 import {createReachMeasurement} from '../flow/reach';
-import {disposeObject} from '../scene/shapes';
+import {disposeObject} from '../scene/disposal';
 import {colors} from '../theme';
 
-const MAX_BEAD_COUNT = 400;
-const BEAD_RADIUS_M = 0.006;
+const MAX_TRAIL_POINT_COUNT = 400;
+const TRAIL_POINT_RADIUS_M = 0.006;
 
-/** Measures the reach of `workingHands`, which leave a trail of beads meanwhile. */
+/** Measures the reach of `workingHands`, and draws their sampled positions. */
 export const createCalibration = ({stage, workingHands}) => {
   const trail = new InstancedMesh(
-    new SphereGeometry(BEAD_RADIUS_M, 10, 6),
+    new SphereGeometry(TRAIL_POINT_RADIUS_M, 10, 6),
     new MeshBasicMaterial({color: colors.primary}),
-    MAX_BEAD_COUNT,
+    MAX_TRAIL_POINT_COUNT,
   );
   Object.assign(trail, {visible: false, frustumCulled: false});
   stage.add(trail);
@@ -21,7 +21,7 @@ export const createCalibration = ({stage, workingHands}) => {
 
   const recordPosition = position => {
     measurement.recordPosition(position);
-    if (trail.count < MAX_BEAD_COUNT) {
+    if (trail.count < MAX_TRAIL_POINT_COUNT) {
       trail.setMatrixAt(trail.count, matrix.setPosition(position));
       trail.count += 1;
       trail.instanceMatrix.needsUpdate = true;

@@ -7,12 +7,12 @@ import {createVisualScanning} from './visualScanning';
 import {getWorkingSide} from '../flow/exercises';
 import {getTranslator} from '../locales';
 import {createHeader} from '../panels/header';
-import {disposeChildren} from '../scene/shapes';
+import {disposeChildren} from '../scene/disposal';
 
 // A headset reports late that it was taken off, but it loses the hands at once.
 const HAND_LOST_TIMEOUT_MS = 5000;
 
-/** Each places and fills `board`, and returns {update(deltaMs), pause?}. */
+/** Each positions and fills `board`, and returns {update(deltaMs), pause?}. */
 const TASK_FACTORIES = {
   'reach-and-drag': createReachAndDrag,
   'visual-scanning': createVisualScanning,
@@ -46,7 +46,7 @@ export const createExerciseView = context => {
       reachPlane: calibration.computePlane(),
       showPrompt: header.showPrompt,
     });
-    header.placeAbove(board);
+    header.positionAbove(board);
   };
 
   const renderState = () => {

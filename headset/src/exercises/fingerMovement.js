@@ -1,16 +1,16 @@
-import {Vector3} from 'three';
+import {computeDistance} from 'exercise-core';
 
 const MIN_TRAVEL_M = 0.015;
 
 /**
- * Notices that a fingertip of a hand with `bones` has moved against the wrist.
+ * Detects that a fingertip of a hand with `bones` has moved relative to the wrist.
  * Moving the whole arm does not count.
  */
 export const createFingerMovementDetector = bones => {
   const [wrist] = bones;
   const tips = bones.filter(({name}) => name.endsWith('tip'));
-  const startOffsets = tips.map(() => new Vector3());
-  const offset = new Vector3();
+  const startOffsets = tips.map(() => ({x: 0, y: 0, z: 0}));
+  const offset = {x: 0, y: 0, z: 0};
   const detector = {hasMoved: false};
   let hasStartPose = false;
 
@@ -21,10 +21,13 @@ export const createFingerMovementDetector = bones => {
 
   detector.recordPose = () => {
     for (let index = 0; index < tips.length; index += 1) {
-      offset.subVectors(tips[index].position, wrist.position);
+      const {position} = tips[index];
+      offset.x = position.x - wrist.position.x;
+      offset.y = position.y - wrist.position.y;
+      offset.z = position.z - wrist.position.z;
       if (!hasStartPose) {
-        startOffsets[index].copy(offset);
-      } else if (offset.distanceTo(startOffsets[index]) >= MIN_TRAVEL_M) {
+        Object.assign(startOffsets[index], offset);
+      } else if (computeDistance(offset, startOffsets[index]) >= MIN_TRAVEL_M) {
         detector.hasMoved = true;
       }
     }

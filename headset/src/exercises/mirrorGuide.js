@@ -1,6 +1,7 @@
 import {Group} from 'three';
 
-import {createMarkLayer, drawBoard, drawCheckMark} from './board';
+import {drawBoard} from './board';
+import {createMarkLayer, drawCheckMark} from './marks';
 import {fillCircle} from '../panels/drawing';
 import {createPanel} from '../panels/panel';
 import {drawText} from '../panels/text';
@@ -8,7 +9,7 @@ import {createHandModel} from '../scene/handModel';
 import {HAND_SHAPES} from '../scene/handShapes';
 import {HAND_COLORS, colors, tones} from '../theme';
 
-const BOARD_PLACEMENT = {
+const BOARD_BOUNDS = {
   width: 760,
   height: 480,
   centerY: -0.04,
@@ -30,7 +31,7 @@ export const createMirrorGuide = ({
   maxRepetitionCount,
 }) => {
   const {area} = board;
-  board.place(BOARD_PLACEMENT);
+  board.setBounds(BOARD_BOUNDS);
   const background = createPanel(area);
   const checkMarks = createMarkLayer(board, maxRepetitionCount, drawCheckMark);
   const [left, right] = ['left', 'right'].map(side =>

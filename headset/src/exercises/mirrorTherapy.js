@@ -1,13 +1,16 @@
 import {createPacedSet, getPacedPosition, mirrorTherapy} from 'exercise-core';
-import {MathUtils} from 'three';
+import {
+  computeSmoothstep,
+  interpolateNumber,
+} from 'exercise-core/paced/figure/kinematics.js';
 
 import {createFingerMovementDetector} from './fingerMovement';
 import {createMirrorGuide} from './mirrorGuide';
 import {OPPOSITE_SIDES} from '../flow/exercises';
 
 /**
- * Follow paced hand movements while the stronger hand's reflection replaces the
- * affected hand. A repetition counts if the fingers moved during it.
+ * Returns the task of paced hand movements, in which the stronger hand's reflection
+ * replaces the affected hand. A repetition counts if the fingers moved during it.
  */
 export const createMirrorTherapy = context => {
   const {player, hands, workingHands, t, showPrompt, playFeedback} = context;
@@ -44,6 +47,8 @@ export const createMirrorTherapy = context => {
 
   const endRepetition = () => {
     if (detector.hasMoved) {
+      // A thumb movement leaves the index fingertip still, which alone would count as idle.
+      player.recordInput();
       confirmedCount += 1;
       guide.markRepetition(repetitionIndex);
       playFeedback('success', hand);
@@ -104,13 +109,9 @@ export const createMirrorTherapy = context => {
       if (elapsedMs >= step.endMs) {
         onStepEnd();
       }
-      const progress = MathUtils.smoothstep(
-        elapsedMs,
-        step.startMs,
-        step.endMs,
-      );
+      const progress = computeSmoothstep(elapsedMs, step.startMs, step.endMs);
       guide.showExtent(
-        MathUtils.lerp(step.fromExtent, step.toExtent, progress),
+        interpolateNumber(step.fromExtent, step.toExtent, progress),
       );
     },
   };

@@ -1,8 +1,9 @@
 import {isInsideCircle, reachAndDrag} from 'exercise-core';
 import {Vector3} from 'three';
 
-import {createBurst, drawBoard} from './board';
-import {createCarry} from './carry';
+import {drawBoard} from './board';
+import {createBurst} from './burst';
+import {createDrag} from './drag';
 import {getReachScene} from '../../../mobile/exercises/motor/reach/reachScenes';
 import {fillCircle, strokeCircle} from '../panels/drawing';
 import {createPanel} from '../panels/panel';
@@ -34,14 +35,14 @@ const createDisc = (board, name, renderOrder) => {
         });
         drawPicture(context, picture, {...circle, size: size * 0.62});
       }),
-    placeDisc: circle => {
+    positionDisc: circle => {
       mesh.position.set(circle.x, circle.y, 0);
       mesh.scale.setScalar(circle.diameter / size);
     },
   };
 };
 
-/** Carry an object to its target, on a board that fits the measured reach. */
+/** Returns the task of dragging an object to its target, on a board that fits the measured reach. */
 export const createReachAndDrag = ({
   player,
   board,
@@ -56,7 +57,7 @@ export const createReachAndDrag = ({
   const {area} = board;
   const scene = getReachScene(player.getState().roundIndex);
   const {tone} = scene;
-  board.place({
+  board.setBounds({
     ...reachPlane,
     width: reachPlane.width / METERS_PER_DP,
     height: reachPlane.height / METERS_PER_DP,
@@ -73,29 +74,29 @@ export const createReachAndDrag = ({
   const point = new Vector3();
   const delay = {remainingMs: 0};
   let trial;
-  let carry;
+  let drag;
   let hand = workingHands[0];
 
   const renderGrip = () =>
     objectDisc.drawDisc({
       picture: scene.object,
-      outlineColor: carry.isHeld ? colors.accent : colors.primary,
+      outlineColor: drag.isHeld ? colors.accent : colors.primary,
     });
 
   const startTrial = () => {
     trial = reachAndDrag.createTrial({level, random, area, affectedSide});
-    carry = createCarry(trial);
-    targetDisc.placeDisc(trial.target);
-    objectDisc.placeDisc(trial.object);
+    drag = createDrag(trial);
+    targetDisc.positionDisc(trial.target);
+    objectDisc.positionDisc(trial.object);
     renderGrip();
   };
 
   const completeTrial = () => {
     delay.remainingMs = NEXT_TRIAL_DELAY_MS;
-    objectDisc.placeDisc({...trial.target, diameter: trial.object.diameter});
+    objectDisc.positionDisc({...trial.target, diameter: trial.object.diameter});
     burst.showBurst(trial.target);
     playFeedback('success', hand);
-    player.recordResult({level, strokes: carry.strokes});
+    player.recordResult({level, strokes: drag.strokes});
   };
 
   /** Sets `point` under the fingertip, and returns whether that is within `distance` of the board. */
@@ -111,7 +112,7 @@ export const createReachAndDrag = ({
       hand = workingHands[index];
       if (
         locateHand(hand, PICK_UP_DISTANCE_M) &&
-        isInsideCircle(point, carry.object)
+        isInsideCircle(point, drag.object)
       ) {
         return true;
       }
@@ -119,15 +120,15 @@ export const createReachAndDrag = ({
     return false;
   };
 
-  const followHand = deltaMs => {
-    const wasHeld = carry.isHeld;
+  const updateDrag = deltaMs => {
+    const wasHeld = drag.isHeld;
     if (wasHeld ? locateHand(hand, DROP_DISTANCE_M) : findHandOnObject()) {
-      carry.moveHand(point, deltaMs);
-      objectDisc.placeDisc(carry.object);
+      drag.moveHand(point, deltaMs);
+      objectDisc.positionDisc(drag.object);
     } else {
-      carry.dropObject();
+      drag.dropObject();
     }
-    if (carry.isHeld !== wasHeld && !carry.isPlaced) {
+    if (drag.isHeld !== wasHeld && !drag.isPlaced) {
       renderGrip();
     }
   };
@@ -149,15 +150,15 @@ export const createReachAndDrag = ({
           startTrial();
           player.offerRest();
         }
-      } else if (carry.isPlaced) {
+      } else if (drag.isPlaced) {
         completeTrial();
       } else {
-        followHand(deltaMs);
+        updateDrag(deltaMs);
       }
     },
     pause: () => {
-      if (carry.isHeld) {
-        carry.dropObject();
+      if (drag.isHeld) {
+        drag.dropObject();
         renderGrip();
       }
     },

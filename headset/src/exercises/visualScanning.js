@@ -1,7 +1,9 @@
 import {visualScanning} from 'exercise-core';
 import {Group, Object3D} from 'three';
 
-import {createBurst, createMarkLayer, drawBoard, drawCheckMark} from './board';
+import {drawBoard} from './board';
+import {createBurst} from './burst';
+import {createMarkLayer, drawCheckMark} from './marks';
 import {
   getStimulusPicture,
   getStimulusScene,
@@ -12,7 +14,7 @@ import {drawPicture} from '../pictures';
 import {colors, tones} from '../theme';
 
 // About 85° wide. A measured reach would leave out the very side that is neglected.
-const BOARD_PLACEMENT = {
+const BOARD_BOUNDS = {
   width: 1320,
   height: 600,
   centerY: -0.13,
@@ -42,7 +44,7 @@ const createMarkLayers = (board, itemCount, tone) => ({
   ),
 });
 
-/** Find every target on a board so wide that the head has to turn. */
+/** Returns the task of finding every target on a board so wide that the head has to turn. */
 export const createVisualScanning = ({
   player,
   board,
@@ -57,7 +59,7 @@ export const createVisualScanning = ({
     visualScanning.getLevelParameters(level);
   const scene = getStimulusScene(player.getState().roundIndex);
   const {tone} = scene;
-  board.place(BOARD_PLACEMENT);
+  board.setBounds(BOARD_BOUNDS);
   const background = createPanel(board.area);
   const itemGroup = new Group();
   board.group.add(background.mesh, itemGroup);

@@ -8,7 +8,7 @@ import {createObservable} from '../../../mobile/src/storage/observable';
 export const POLL_INTERVAL_MS = 2000;
 
 /**
- * Holds the pairing and the current job's player, and keeps both in step with
+ * Holds the pairing and the current job's player, and synchronizes both with
  * the server. `delivery` of that job's result is pending, sent or refused.
  */
 export const createClient = ({api, storage}) => {
@@ -21,6 +21,8 @@ export const createClient = ({api, storage}) => {
     player: null,
     delivery: 'pending',
   });
+  // Tabs share the outbox, and another tab's entry may be the checkpoint of a running job.
+  const ownJobIds = new Set(outbox.listEntries().map(({jobId}) => jobId));
   let isWorn = false;
 
   const updateState = changes => setState({...getState(), ...changes});
@@ -28,7 +30,7 @@ export const createClient = ({api, storage}) => {
   const openJob = job => {
     const player = createPlayer({
       job,
-      onChange: updateState,
+      onChange: () => updateState({}),
       onUpdate: update => outbox.saveUpdate(job.id, update),
       onClose: () => updateState({player: null}),
     });
@@ -58,15 +60,19 @@ export const createClient = ({api, storage}) => {
       (job?.failureCode === 'timeout' && hasStarted);
     if (isOpen && !canFinish) {
       outbox.removeUpdate(player.job.id);
-      player.stop();
+      player.cancel();
     }
   };
 
-  const pickUpJob = async token => {
+  const openNextJob = async token => {
     const job = await api.fetchNextJob(token);
-    if (job?.exerciseId in EXERCISES) {
+    if (!job) {
+      return;
+    }
+    ownJobIds.add(job.id);
+    if (job.exerciseId in EXERCISES) {
       openJob(job);
-    } else if (job) {
+    } else {
       // This page was opened before the server gained that exercise.
       outbox.saveUpdate(job.id, {
         state: 'failed',
@@ -75,30 +81,35 @@ export const createClient = ({api, storage}) => {
     }
   };
 
-  /** Returns the promise of the most urgent request, or null if none is due. */
+  // Only one tab can have the immersive session, so no other tab runs a job while `isWorn`.
+  const canSendUpdate = jobId => isWorn || ownJobIds.has(jobId);
+
+  /** Returns the promise of the highest-priority request, or null if none is due. */
   const sendNextRequest = token => {
     const {player} = getState();
     const openJobId = player?.getState().isOpen ? player.job.id : null;
-    const entry = outbox.listEntries().find(({jobId}) => jobId !== openJobId);
+    const entry = outbox
+      .listEntries()
+      .find(({jobId}) => jobId !== openJobId && canSendUpdate(jobId));
     if (entry) {
       return sendUpdate(token, entry);
     }
     if (openJobId) {
       return sendHeartbeat(token, player);
     }
-    // A headset on a shelf leaves its jobs queued, so the app can offer the tablet.
-    return isWorn && !player ? pickUpJob(token) : null;
+    // A headset that is not worn leaves its jobs queued, so the app can offer the tablet.
+    return isWorn && !player ? openNextJob(token) : null;
   };
 
-  const forgetPairing = () => {
-    getState().player?.stop();
-    getState().player?.leave();
+  const handleRevocation = () => {
+    getState().player?.cancel();
+    getState().player?.exit();
     outbox.removeAllUpdates();
     storedPairing.writeValue(null);
     updateState({pairing: null, isRevoked: true, isOffline: false});
   };
 
-  const poll = async () => {
+  const pollServer = async () => {
     try {
       const {pairing, isOffline} = getState();
       if (pairing) {
@@ -112,19 +123,19 @@ export const createClient = ({api, storage}) => {
         throw error;
       }
       if (error.status === 401) {
-        forgetPairing();
+        handleRevocation();
       } else {
         updateState({isOffline: true});
       }
     } finally {
-      setTimeout(poll, POLL_INTERVAL_MS);
+      setTimeout(pollServer, POLL_INTERVAL_MS);
     }
   };
 
   return {
     getState,
     subscribe,
-    startPolling: poll,
+    startPolling: pollServer,
     pairHeadset: async pairingCode => {
       const pairing = await api.pairHeadset(pairingCode);
       storedPairing.writeValue(pairing);

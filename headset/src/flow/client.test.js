@@ -1,9 +1,14 @@
 import {POLL_INTERVAL_MS, createClient} from './client';
 import {ApiError} from '../../../mobile/src/api/errors';
-import {HIT, buildJob, playFor, startPlaying} from '../../testing/jobs';
+import {
+  HIT_RESULT,
+  buildJob,
+  simulateInput,
+  startPlaying,
+} from '../../testing/jobs';
 
 const PAIRING = {headsetToken: 'token', label: 'Gym', clinicName: 'Riverside'};
-const UNREACHABLE = new ApiError({code: 'unreachable'});
+const NETWORK_ERROR = new ApiError({code: 'unreachable'});
 
 let api;
 let storage;
@@ -58,7 +63,7 @@ it('stays paired after a reload', async () => {
   expect(loadClient().getState().pairing).toEqual(PAIRING);
 });
 
-it('picks up no job while nobody wears it', async () => {
+it('fetches no job while it is not worn', async () => {
   await loadClient().pairHeadset('123456');
 
   await waitForPoll();
@@ -99,7 +104,7 @@ it('pauses when it is taken off', async () => {
 });
 
 it.each([
-  [{state: 'cancelled'}, 'stopped'],
+  [{state: 'cancelled'}, 'cancelled'],
   [{state: 'failed', failureCode: 'timeout'}, 'playing'],
 ])('after a heartbeat returns %j is %s', async (jobFields, expectedPhase) => {
   const {player} = await loadPlayingClient();
@@ -113,15 +118,15 @@ it.each([
 it('sends no checkpoint while the job runs', async () => {
   const {player} = await loadPlayingClient();
 
-  await playFor(player, 45);
+  await simulateInput(player, 45);
 
   expect(listSentResults()).toEqual([]);
 });
 
 it('sends the last checkpoint as the result after a crash', async () => {
   const {player} = await loadPlayingClient();
-  player.recordResult(HIT);
-  await playFor(player, 45);
+  player.recordResult(HIT_RESULT);
+  await simulateInput(player, 45);
 
   loadClient();
   await waitForPoll();
@@ -131,8 +136,29 @@ it('sends the last checkpoint as the result after a crash', async () => {
   ]);
 });
 
+it("sends no checkpoint of another tab's job", async () => {
+  const {player} = await loadPlayingClient();
+  createClient({api, storage}).startPolling();
+
+  await simulateInput(player, 45);
+
+  expect(listSentResults()).toEqual([]);
+});
+
+it('sends the checkpoint of a crashed tab once it is worn', async () => {
+  const {player} = await loadPlayingClient();
+  const secondClient = createClient({api, storage});
+  await simulateInput(player, 45);
+  jest.clearAllTimers();
+
+  secondClient.setWorn(true);
+  await secondClient.startPolling();
+
+  expect(listSentResults()).toMatchObject([{durationSec: 40}]);
+});
+
 it.each([
-  ['no response', UNREACHABLE],
+  ['no response', NETWORK_ERROR],
   ['a server error', new ApiError({code: 'server_error', status: 500})],
 ])('resends a result after %s, until it is confirmed', async (_, error) => {
   const {player} = await loadPlayingClient();
@@ -159,13 +185,13 @@ it('reports a result that the server refuses', async () => {
 it('reports a missing network', async () => {
   const {client} = await loadWornClient();
 
-  api.updateJob.mockRejectedValue(UNREACHABLE);
+  api.updateJob.mockRejectedValue(NETWORK_ERROR);
   await waitForPoll();
 
   expect(client.getState().isOffline).toBe(true);
 });
 
-it('ends the job and forgets the pairing when it is revoked', async () => {
+it('ends the job and deletes the pairing when it is revoked', async () => {
   const {client} = await loadPlayingClient();
 
   api.updateJob.mockRejectedValue(

@@ -7,14 +7,19 @@ import {
 
 const TICK_INTERVAL_MS = 250;
 const BREAK_INTERVAL_MS = 15 * 60000;
-// Frees a headset that was put down in the middle of a job.
-const UNANSWERED_TIMEOUT_SEC = 15 * 60;
-const TIMEOUTS_SEC = {calibration: 10, countdown: 3, finished: 30, stopped: 10};
+// Releases the headset from a job that its wearer abandoned.
+const DIALOG_TIMEOUT_SEC = 15 * 60;
+const PHASE_TIMEOUTS_SEC = {
+  calibration: 10,
+  countdown: 3,
+  finished: 30,
+  cancelled: 10,
+};
 
 /**
  * Runs one job: its phases, clock, tally and checkpoints. The phases are
  * symbol, instructions, calibration, countdown, playing, paused, resting,
- * break, and last finished or stopped (by the server).
+ * break, and last finished or cancelled (by the server).
  *
  * `onUpdate` receives the job's closing update, at each checkpoint and at the
  * end. `onClose` follows when there is nothing more to show.
@@ -35,6 +40,7 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
   let roundStartMs = 0;
   let lastBreakMs = 0;
   let lastCheckpointMs = 0;
+  let isCalibrationPending = false;
 
   const setState = changes => {
     state = {...state, ...changes};
@@ -49,11 +55,14 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
     phaseStartedAt = Date.now();
     setState({
       phase,
-      timerSec: TIMEOUTS_SEC[phase],
+      timerSec: PHASE_TIMEOUTS_SEC[phase],
       elapsedSec: getElapsedSec(),
       ...changes,
     });
   };
+
+  const getEntryPhase = () =>
+    isCalibrationPending ? 'calibration' : 'countdown';
 
   const computeMetrics = () => rules.computeMetrics(state.tally);
 
@@ -65,34 +74,34 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
     return result;
   };
 
-  const close = () => {
+  const closePlayer = () => {
     clearInterval(tickTimer);
     onClose();
   };
 
-  const decline = () => {
+  const declineJob = () => {
     onUpdate({state: 'failed', failureCode: 'declined'});
-    close();
+    closePlayer();
   };
 
-  const finish = ({isPainful} = {}) =>
+  const finishJob = ({isPainful} = {}) =>
     setPhase('finished', {isOpen: false, result: saveResult(isPainful)});
 
-  const interrupt = (phase, changes) => {
+  const interruptTask = (phase, changes) => {
     setPhase(phase, changes);
     saveResult();
   };
 
-  const tickPlaying = () => {
+  const handlePlayingTick = () => {
     const activeMs = clock.getActiveMs();
     if (getElapsedSec() === job.durationSec) {
-      finish();
+      finishJob();
     } else if (clock.isIdle()) {
-      interrupt('paused', {isHandLost: false});
+      interruptTask('paused', {isHandLost: false});
     } else if (activeMs - lastBreakMs >= BREAK_INTERVAL_MS) {
       lastBreakMs = activeMs;
       roundStartMs = activeMs;
-      interrupt('break');
+      interruptTask('break');
     } else if (activeMs - lastCheckpointMs >= CHECKPOINT_INTERVAL_MS) {
       saveResult();
     }
@@ -101,29 +110,30 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
     }
   };
 
-  /** Ends the job with whatever was practised. */
-  const leave = () => {
+  /** Finishes a started job, declines an unstarted one, and closes an ended one. */
+  const exitJob = () => {
     if (!state.isOpen) {
-      close();
+      closePlayer();
     } else if (state.hasStarted) {
-      finish();
+      finishJob();
     } else {
-      decline();
+      declineJob();
     }
   };
 
   const handleTimeout = () => {
     if (state.phase === 'calibration') {
+      isCalibrationPending = false;
       setPhase('countdown');
     } else if (state.phase === 'countdown') {
       setPhase('playing');
     } else {
-      leave();
+      exitJob();
     }
   };
 
-  const tickWaiting = () => {
-    const timeoutSec = TIMEOUTS_SEC[state.phase] ?? UNANSWERED_TIMEOUT_SEC;
+  const handleDialogTick = () => {
+    const timeoutSec = PHASE_TIMEOUTS_SEC[state.phase] ?? DIALOG_TIMEOUT_SEC;
     const timerSec =
       timeoutSec - Math.floor((Date.now() - phaseStartedAt) / 1000);
     if (timerSec <= 0) {
@@ -134,7 +144,8 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
   };
 
   const tickTimer = setInterval(
-    () => (state.phase === 'playing' ? tickPlaying() : tickWaiting()),
+    () =>
+      state.phase === 'playing' ? handlePlayingTick() : handleDialogTick(),
     TICK_INTERVAL_MS,
   );
 
@@ -144,17 +155,17 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
     computeMetrics,
     getState: () => state,
     confirmSymbol: () => setPhase('instructions'),
-    decline,
-    start: () =>
-      setPhase(needsCalibration ? 'calibration' : 'countdown', {
-        hasStarted: true,
-      }),
+    decline: declineJob,
+    start: () => {
+      isCalibrationPending = needsCalibration;
+      setPhase(getEntryPhase(), {hasStarted: true});
+    },
     pause: ({isHandLost = false} = {}) => {
       if (['calibration', 'countdown', 'playing'].includes(state.phase)) {
-        interrupt('paused', {isHandLost});
+        interruptTask('paused', {isHandLost});
       }
     },
-    resume: () => setPhase('countdown'),
+    resume: () => setPhase(getEntryPhase()),
     recordInput: clock.recordInput,
     recordResult: result =>
       setState({tally: rules.recordResult(state.tally, result)}),
@@ -162,11 +173,11 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
       const activeMs = clock.getActiveMs();
       if (isRestDue({activeMs, roundStartMs, durationSec: job.durationSec})) {
         roundStartMs = activeMs;
-        interrupt('resting', {roundIndex: state.roundIndex + 1});
+        interruptTask('resting', {roundIndex: state.roundIndex + 1});
       }
     },
-    finish,
-    leave,
-    stop: () => setPhase('stopped', {isOpen: false}),
+    finish: finishJob,
+    exit: exitJob,
+    cancel: () => setPhase('cancelled', {isOpen: false}),
   };
 };

@@ -1,5 +1,10 @@
 import {createPlayer} from './player';
-import {HIT, buildJob, playFor, startPlaying} from '../../testing/jobs';
+import {
+  HIT_RESULT,
+  buildJob,
+  simulateInput,
+  startPlaying,
+} from '../../testing/jobs';
 
 const setUpPlayer = jobFields => {
   const listeners = {
@@ -35,12 +40,29 @@ it('measures the reach before a reaching exercise', () => {
   expect(player.getState().phase).toBe('calibration');
 });
 
+it.each([
+  [9, 'calibration'],
+  [10, 'countdown'],
+])(
+  'resumes after %i s of calibration with the %s phase',
+  async (durationSec, expectedPhase) => {
+    const {player} = setUpPlayer({exerciseId: 'reach-and-drag'});
+    player.start();
+    await jest.advanceTimersByTimeAsync(durationSec * 1000);
+    player.pause();
+
+    player.resume();
+
+    expect(player.getState().phase).toBe(expectedPhase);
+  },
+);
+
 it("finishes with the tally's metrics after the job's duration", async () => {
   const {player, onUpdate} = setUpPlayer({durationSec: 45});
   await startPlaying(player);
-  player.recordResult(HIT);
+  player.recordResult(HIT_RESULT);
 
-  await playFor(player, 50);
+  await simulateInput(player, 50);
 
   expect(onUpdate).toHaveBeenLastCalledWith({
     state: 'done',
@@ -55,10 +77,10 @@ it("finishes with the tally's metrics after the job's duration", async () => {
 it('does not count paused time', async () => {
   const {player} = setUpPlayer();
   await startPlaying(player);
-  await playFor(player, 20);
+  await simulateInput(player, 20);
 
   player.pause();
-  await playFor(player, 100);
+  await simulateInput(player, 100);
   player.finish();
 
   expect(player.getState().result.durationSec).toBe(20);
@@ -88,7 +110,7 @@ it.each([
 ])('at a rest point after %i s is %s', async (durationSec, expectedPhase) => {
   const {player} = setUpPlayer();
   await startPlaying(player);
-  await playFor(player, durationSec);
+  await simulateInput(player, durationSec);
 
   player.offerRest();
 
@@ -98,10 +120,10 @@ it.each([
 it('asks for a break after every 15 active minutes', async () => {
   const {player} = setUpPlayer({durationSec: 3600});
   await startPlaying(player);
-  await playFor(player, 910);
+  await simulateInput(player, 910);
 
   player.resume();
-  await playFor(player, 910);
+  await simulateInput(player, 910);
 
   expect(player.getState()).toMatchObject({phase: 'break', elapsedSec: 1800});
 });
@@ -109,7 +131,7 @@ it('asks for a break after every 15 active minutes', async () => {
 it('finishes a job that stays paused for 15 minutes', async () => {
   const {player} = setUpPlayer();
   await startPlaying(player);
-  await playFor(player, 40);
+  await simulateInput(player, 40);
 
   player.pause();
   await jest.advanceTimersByTimeAsync(15 * 60000);

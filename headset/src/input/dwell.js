@@ -8,14 +8,14 @@ export const createDwell = () => {
 
   /** Returns whether `target` is selected in this frame. */
   dwell.advance = (target, deltaMs, holdMs) => {
-    if (target !== dwell.target || isSuppressed) {
+    if (target !== dwell.target) {
       dwell.target = target;
       dwell.progress = 0;
       dwell.isArmed = target !== null && !isSuppressed;
-      isSuppressed = false;
     } else if (dwell.isArmed) {
       dwell.progress += deltaMs / holdMs;
     }
+    isSuppressed = false;
     if (dwell.progress < 1) {
       return false;
     }
@@ -24,7 +24,7 @@ export const createDwell = () => {
     return true;
   };
 
-  /** Ignores the next frame's target, which appeared under a pointer that did not move. */
+  /** Ignores a target that is new in the next frame, since it appeared under a resting pointer. */
   dwell.suppressTarget = () => {
     isSuppressed = true;
   };

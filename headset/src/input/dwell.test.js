@@ -25,3 +25,12 @@ it('ignores a target that appears under a resting pointer', () => {
 
   expect(countSelections(dwell, 'aaaaaaaaaa')).toBe(0);
 });
+
+it('continues a dwell while other targets appear', () => {
+  const dwell = createDwell();
+  countSelections(dwell, 'aaa');
+
+  dwell.suppressTarget();
+
+  expect(countSelections(dwell, 'aa')).toBe(1);
+});

@@ -30,7 +30,7 @@ export const createHands = ({xr, stage, handScenes}) => {
   const [left, right] = ['left', 'right'].map(side =>
     createHand(side, createHandModel(handScenes, side, HAND_COLORS.wearer)),
   );
-  const bySide = {left, right};
+  const handsBySide = {left, right};
   const worldToStage = new Matrix4();
   const matrix = new Matrix4();
   left.model.object.name = 'leftHand';
@@ -45,7 +45,7 @@ export const createHands = ({xr, stage, handScenes}) => {
       hand: xr.getHand(index),
     };
     // A controller without handedness counts as the right one.
-    const getHand = source => bySide[source.handedness] ?? right;
+    const getHand = source => handsBySide[source.handedness] ?? right;
     ray.addEventListener('connected', ({data: source}) => {
       getHand(source).slot = {...spaces, source};
     });
@@ -81,7 +81,7 @@ export const createHands = ({xr, stage, handScenes}) => {
         .multiplyMatrices(slot.ray.matrix, FINGERS_ALONG_RAY)
         .copyPosition(slot.grip.matrix)
         .premultiply(worldToStage);
-      model.placeWrist(matrix);
+      model.positionWrist(matrix);
       model.applyShape(HAND_SHAPES.fist, squeeze?.value ?? 0);
     }
     matrix.multiplyMatrices(worldToStage, slot.ray.matrix);
@@ -95,9 +95,10 @@ export const createHands = ({xr, stage, handScenes}) => {
   };
 
   return {
-    ...bySide,
+    ...handsBySide,
     /** `side` is left, right or either. */
-    listHands: side => (side === 'either' ? [left, right] : [bySide[side]]),
+    listHands: side =>
+      side === 'either' ? [left, right] : [handsBySide[side]],
     update: () => {
       worldToStage.copy(stage.matrix).invert();
       updateHand(left);

@@ -1,79 +1,12 @@
 import './page.css';
 
-import {
-  createAlert,
-  createElement,
-  createIcon,
-  createPicture,
-} from './elements';
+import {applyTheme} from './applyTheme';
+import {createElement} from './elements';
 import logoUrl from './logo.svg';
 import {createPairingView} from './pairingView';
-import {
-  darkColors,
-  darkTones,
-  lightColors,
-  lightTones,
-} from '../../../mobile/src/theme/colors';
+import {createProblemView} from './problemView';
+import {createStartView} from './startView';
 import {getDeviceLanguage, getTranslator} from '../locales';
-
-const PROBLEM_PICTURES = {
-  insecure: 'locked',
-  unsupported: 'light-bulb',
-  loadFailed: 'cloud',
-};
-
-const applyTheme = () => {
-  const isDark = matchMedia('(prefers-color-scheme: dark)').matches;
-  const {primary, error} = isDark ? darkTones : lightTones;
-  Object.entries({
-    ...(isDark ? darkColors : lightColors),
-    tint: primary.background,
-    onTint: primary.foreground,
-    error: error.background,
-    onError: error.foreground,
-  }).forEach(([name, color]) =>
-    document.documentElement.style.setProperty(`--${name}`, color),
-  );
-};
-
-const createProblemView = (t, problem) => [
-  createPicture(PROBLEM_PICTURES[problem]),
-  createElement('h1', {}, t(`problems.${problem}.title`)),
-  createElement('p', {}, t(`problems.${problem}.message`)),
-  createElement(
-    'button',
-    {className: 'primary action', onclick: () => location.reload()},
-    t('problems.retry'),
-  ),
-];
-
-const createStartView = (t, {label, clinicName}, viewer) => {
-  const alert = createAlert();
-  const startSession = async () => {
-    alert.textContent = '';
-    startButton.disabled = true;
-    try {
-      await viewer.enterSession();
-    } catch (error) {
-      alert.textContent = t('start.failed', {reason: error.name});
-    }
-    startButton.disabled = false;
-  };
-  const startButton = createElement(
-    'button',
-    {className: 'primary action', disabled: !viewer, onclick: startSession},
-    ...(viewer
-      ? [createIcon('play'), t('start.action')]
-      : [t('start.loading')]),
-  );
-  return [
-    createPicture('chair'),
-    createElement('h1', {}, label),
-    createElement('p', {}, t('start.paired', {clinicName})),
-    alert,
-    startButton,
-  ];
-};
 
 /** The flat page that the headset's browser shows outside the immersive session. */
 export const createPage = client => {

@@ -4,7 +4,7 @@ import {BUTTON_HEIGHT_DP, createButton} from './button';
 import {DIALOG_WIDTH_DP, drawSections} from './dialogSections';
 import {CARD_RADIUS_DP, drawAnchorBar, fillBox} from './drawing';
 import {createPanel} from './panel';
-import {disposeChildren} from '../scene/shapes';
+import {disposeChildren} from '../scene/disposal';
 import {createSurface} from '../scene/surface';
 import {METERS_PER_DP, colors} from '../theme';
 
@@ -12,8 +12,8 @@ const MAX_HEIGHT_DP = 860;
 const PADDING_DP = 40;
 const BUTTON_WIDTH_DP = 500;
 const BUTTON_PITCH_DP = BUTTON_HEIGHT_DP + 18;
-const WITHIN_REACH = {distance: 0.51, centerY: -0.08};
-const OUT_OF_REACH = {
+const NEAR_BOUNDS = {distance: 0.51, centerY: -0.08};
+const DISTANT_BOUNDS = {
   distance: 1,
   centerY: 0.08,
   metersPerDp: 2 * METERS_PER_DP,
@@ -68,10 +68,10 @@ export const createDialog = ({stage, playFeedback, suppressTargets}) => {
 
       card.mesh.name = sections.title;
       showButtons(buttons, buttonsTop);
-      surface.place({
+      surface.setBounds({
         width,
         height,
-        ...(isDistant ? OUT_OF_REACH : WITHIN_REACH),
+        ...(isDistant ? DISTANT_BOUNDS : NEAR_BOUNDS),
       });
     });
 

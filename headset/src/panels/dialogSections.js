@@ -5,13 +5,13 @@ import {colors, tones} from '../theme';
 
 export const DIALOG_WIDTH_DP = 720;
 const CONTENT_WIDTH_DP = 616;
-const CENTER_X = DIALOG_WIDTH_DP / 2;
-const CONTENT_LEFT = (DIALOG_WIDTH_DP - CONTENT_WIDTH_DP) / 2;
+const CENTER_X_DP = DIALOG_WIDTH_DP / 2;
+const CONTENT_LEFT_DP = (DIALOG_WIDTH_DP - CONTENT_WIDTH_DP) / 2;
 const STEP_NUMBER_DIAMETER_DP = 44;
 const GAP_DP = 16;
 
 const drawPictureTile = (context, {name, tone, size = 128}, top) => {
-  const center = {x: CENTER_X, y: top + size / 2};
+  const center = {x: CENTER_X_DP, y: top + size / 2};
   fillCircle(context, {
     ...center,
     diameter: size,
@@ -24,9 +24,9 @@ const drawPictureTile = (context, {name, tone, size = 128}, top) => {
 const drawTimer = (context, seconds, top) => {
   const diameter = 148;
   const y = top + diameter / 2;
-  fillCircle(context, {x: CENTER_X, y, diameter, color: colors.primary});
+  fillCircle(context, {x: CENTER_X_DP, y, diameter, color: colors.primary});
   drawText(context, String(seconds), {
-    x: CENTER_X,
+    x: CENTER_X_DP,
     middle: y + 4,
     size: 80,
     weight: 700,
@@ -37,7 +37,7 @@ const drawTimer = (context, seconds, top) => {
 
 const createTextSection = style => (context, text, top) =>
   drawText(context, text, {
-    x: CENTER_X,
+    x: CENTER_X_DP,
     top,
     maxWidth: CONTENT_WIDTH_DP,
     ...style,
@@ -48,7 +48,7 @@ const drawSteps = (context, steps, top) => {
   const {foreground, background} = tones.primary;
   let stepTop = top;
   steps.forEach((step, index) => {
-    const x = CONTENT_LEFT + diameter / 2;
+    const x = CONTENT_LEFT_DP + diameter / 2;
     const y = stepTop + diameter / 2;
     fillCircle(context, {x, y, diameter, color: background});
     drawText(context, String(index + 1), {
@@ -59,7 +59,7 @@ const drawSteps = (context, steps, top) => {
       color: foreground,
     });
     const textHeight = drawText(context, step, {
-      x: CONTENT_LEFT + diameter + GAP_DP,
+      x: CONTENT_LEFT_DP + diameter + GAP_DP,
       top: stepTop + 6,
       size: 26,
       align: 'left',
@@ -74,7 +74,7 @@ const drawStats = (context, stats, top) => {
   const height = 124;
   const width = (CONTENT_WIDTH_DP - GAP_DP * (stats.length - 1)) / stats.length;
   stats.forEach(({value, label}, index) => {
-    const left = CONTENT_LEFT + index * (width + GAP_DP);
+    const left = CONTENT_LEFT_DP + index * (width + GAP_DP);
     const x = left + width / 2;
     fillBox(context, {
       left,
@@ -101,7 +101,8 @@ const drawBadges = (context, badges, top) => {
   const widths = badges.map(
     ({text}) => measureText(context, text, style) + height,
   );
-  let left = CENTER_X - widths.reduce((sum, width) => sum + GAP_DP + width) / 2;
+  let left =
+    CENTER_X_DP - widths.reduce((sum, width) => sum + GAP_DP + width) / 2;
   badges.forEach(({text, tone}, index) => {
     const width = widths[index];
     fillBox(context, {left, top, width, height, color: tones[tone].background});
@@ -124,7 +125,7 @@ const drawCaption = (context, text, top) => {
     maxWidth,
     measureText(context, text, {size: 22, weight: 600}),
   );
-  const left = CENTER_X - textWidth / 2;
+  const left = CENTER_X_DP - textWidth / 2;
   const {foreground, background} = tones.success;
   fillBox(context, {
     left: left - height / 2,

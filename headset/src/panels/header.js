@@ -6,10 +6,10 @@ import {formatClock} from '../locales';
 import {drawPicture} from '../pictures';
 import {METERS_PER_DP, colors} from '../theme';
 
-const SIZE = {width: 760, height: 204};
+const HEADER_SIZE_DP = {width: 760, height: 204};
 const PADDING_DP = 32;
 const BUTTON_WIDTH_DP = 200;
-const BAR_WIDTH_DP = SIZE.width - 3 * PADDING_DP - BUTTON_WIDTH_DP;
+const BAR_WIDTH_DP = HEADER_SIZE_DP.width - 3 * PADDING_DP - BUTTON_WIDTH_DP;
 const PICTURE_SIZE_DP = 72;
 const BOARD_GAP_M = 0.012;
 
@@ -42,10 +42,10 @@ const drawPrompt = (context, {text, picture}) => {
   const y = 150;
   const textWidth = measureText(context, text, style);
   const pictureWidth = picture ? PICTURE_SIZE_DP + 16 : 0;
-  const left = (SIZE.width - textWidth - pictureWidth) / 2;
+  const left = (HEADER_SIZE_DP.width - textWidth - pictureWidth) / 2;
   drawText(context, text, {...style, x: left, middle: y, align: 'left'});
   if (picture) {
-    const x = SIZE.width - left - PICTURE_SIZE_DP / 2;
+    const x = HEADER_SIZE_DP.width - left - PICTURE_SIZE_DP / 2;
     drawPicture(context, picture, {x, y, size: PICTURE_SIZE_DP});
   }
 };
@@ -55,13 +55,13 @@ export const createHeader = ({surface, player, t}) => {
   const {exerciseId, durationSec, neglectSide} = player.job;
   const isPauseOnLeft = neglectSide === 'right';
   const buttonInset = PADDING_DP + BUTTON_WIDTH_DP / 2;
-  const {mesh, redraw} = createPanel(SIZE);
+  const {mesh, redraw} = createPanel(HEADER_SIZE_DP);
   const pauseButton = createButton({
     label: t('player.pause.action'),
     icon: 'pause',
     variant: 'secondary',
     width: BUTTON_WIDTH_DP,
-    x: isPauseOnLeft ? buttonInset : SIZE.width - buttonInset,
+    x: isPauseOnLeft ? buttonInset : HEADER_SIZE_DP.width - buttonInset,
     y: 62,
     onSelect: () => player.pause(),
   });
@@ -74,13 +74,13 @@ export const createHeader = ({surface, player, t}) => {
       const {elapsedSec} = player.getState();
       const {repetitionCount} = player.computeMetrics();
       fillBox(context, {
-        ...SIZE,
+        ...HEADER_SIZE_DP,
         radius: CARD_RADIUS_DP,
         color: colors.surface,
       });
       drawProgress(context, {
         left: isPauseOnLeft
-          ? SIZE.width - PADDING_DP - BAR_WIDTH_DP
+          ? HEADER_SIZE_DP.width - PADDING_DP - BAR_WIDTH_DP
           : PADDING_DP,
         time: t('player.remaining', {
           time: formatClock(durationSec - elapsedSec),
@@ -99,11 +99,12 @@ export const createHeader = ({surface, player, t}) => {
       mesh.name = prompt.text;
       renderProgress();
     },
-    placeAbove: ({group: {position: corner, scale}, area}) =>
-      surface.place({
-        ...SIZE,
+    positionAbove: ({group: {position: corner, scale}, area}) =>
+      surface.setBounds({
+        ...HEADER_SIZE_DP,
         centerX: corner.x + (area.width * scale.x) / 2,
-        centerY: corner.y + BOARD_GAP_M + (SIZE.height * METERS_PER_DP) / 2,
+        centerY:
+          corner.y + BOARD_GAP_M + (HEADER_SIZE_DP.height * METERS_PER_DP) / 2,
         distance: -corner.z,
       }),
   };

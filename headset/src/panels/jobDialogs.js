@@ -16,6 +16,10 @@ const listPauseButtons = ({t, player}, resumeKey) => [
   },
 ];
 
+const listExitButtons = ({t, player}) => [
+  {label: t('result.close'), icon: 'check', onSelect: player.exit},
+];
+
 const describeSymbol = ({t, job, player}) => ({
   picture: {name: job.symbol, tone: 'primary', size: 220},
   title: t('symbol.title'),
@@ -113,10 +117,8 @@ const describeDelivery = ({t, delivery, isOffline}) => {
 };
 
 const describeResult = context => {
-  const {t, job, player, result} = context;
-  const buttons = [
-    {label: t('result.close'), icon: 'check', onSelect: player.leave},
-  ];
+  const {t, job, result} = context;
+  const buttons = listExitButtons(context);
   if (result.isPainful) {
     return {
       picture: {name: 'adhesive-bandage', tone: 'error'},
@@ -154,11 +156,11 @@ const describeResult = context => {
   };
 };
 
-const describeStop = ({t, player}) => ({
+const describeCancellation = context => ({
   picture: {name: 'raised-hand', tone: 'warning'},
-  title: t('stopped.title'),
-  message: t('stopped.message'),
-  buttons: [{label: t('result.close'), icon: 'check', onSelect: player.leave}],
+  title: context.t('stopped.title'),
+  message: context.t('stopped.message'),
+  buttons: listExitButtons(context),
 });
 
 /** The dialog of each phase of the player, except playing. */
@@ -171,5 +173,5 @@ export const JOB_DIALOGS = {
   resting: describeRest,
   break: describeBreak,
   finished: describeResult,
-  stopped: describeStop,
+  cancelled: describeCancellation,
 };

@@ -14,7 +14,7 @@ const PIXELS_PER_DP = 1.5;
 
 /**
  * Returns a mesh for a surface that shows a canvas of `width` by `height` dp.
- * `redraw` clears the canvas, and returns what its callback returns.
+ * `redraw` clears the canvas, and passes its context to `drawContent`.
  */
 export const createPanel = ({
   width,
@@ -51,7 +51,7 @@ export const createPanel = ({
     context.reset();
     context.scale(PIXELS_PER_DP, PIXELS_PER_DP);
     texture.needsUpdate = true;
-    return drawContent(context);
+    drawContent(context);
   };
 
   return {mesh, redraw};

@@ -6,7 +6,7 @@ import {
   Vector3,
 } from 'three';
 
-import {createShape} from './shapes';
+import {createFlatMesh} from './flatMesh';
 import {RENDER_ORDER, colors} from '../theme';
 
 const RING_SEGMENT_COUNT = 48;
@@ -17,7 +17,11 @@ const UP = new Vector3(0, 1, 0);
 /** A dot with a ring that fills during a dwell, and a beam from a distant hand. */
 export const createCursor = stage => {
   const createPart = (geometry, color, opacity) =>
-    createShape(geometry, {color, opacity, renderOrder: RENDER_ORDER.cursor});
+    createFlatMesh(geometry, {
+      color,
+      opacity,
+      renderOrder: RENDER_ORDER.cursor,
+    });
   const ring = createPart(
     new RingGeometry(
       0.013,

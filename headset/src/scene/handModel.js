@@ -85,10 +85,10 @@ export const createHandModel = (handScenes, side, color) => {
       }
     },
 
-    placeWrist: gripMatrix =>
+    positionWrist: gripMatrix =>
       transformBone(wrist, wristInGripSpace, gripMatrix),
 
-    /** Bends the hand from its placed wrist. `extent` runs from 0 (flat) to 1. */
+    /** Bends the hand from its wrist. `extent` runs from 0 (flat) to 1. */
     applyShape: (shape, extent) => {
       const rotations = rotationsByShape.get(shape);
       rotateBone(wrist, rotations[0], extent);

@@ -31,7 +31,7 @@ export const createSurface = stage => {
     containsPoint,
 
     /** `width` and `height` are in dp, and the centre is in metres from the eyes. */
-    place: ({
+    setBounds: ({
       width,
       height,
       centerX = 0,

@@ -53,7 +53,7 @@ const drawPortrait = voice => {
   ];
 };
 
-/** Draws her at `timeMs`. From `startMs` to `endMs` she says `shapes`, which are centred on (0, 0). */
+/** Draws the speaker at `timeMs`. From `startMs` to `endMs` the bubble shows `shapes`, which are centred on (0, 0). */
 export const drawSpeaker = ({startMs, endMs, shapes}, timeMs) => {
   const volumeShare =
     computeSmoothstep(timeMs, startMs, startMs + BUBBLE_TRANSITION_MS) -

@@ -1,4 +1,4 @@
-import {createCarry} from './carry';
+import {createDrag} from './drag';
 
 const FRAME_MS = 100;
 const TRIAL = {
@@ -8,9 +8,9 @@ const TRIAL = {
 const PICK_UP_XS = [100, 100, 100, 100];
 
 const moveHandAlong = xs => {
-  const carry = createCarry(TRIAL);
-  xs.forEach(x => carry.moveHand({x, y: 0}, FRAME_MS));
-  return carry;
+  const drag = createDrag(TRIAL);
+  xs.forEach(x => drag.moveHand({x, y: 0}, FRAME_MS));
+  return drag;
 };
 
 it('leaves an object that the hand only passes over', () => {
@@ -18,21 +18,21 @@ it('leaves an object that the hand only passes over', () => {
 });
 
 it('keeps an object that only passes through the target', () => {
-  const carry = moveHandAlong([...PICK_UP_XS, 300, 500, 700]);
+  const drag = moveHandAlong([...PICK_UP_XS, 300, 500, 700]);
 
-  expect(carry).toMatchObject({isHeld: true, isPlaced: false});
+  expect(drag).toMatchObject({isHeld: true, isPlaced: false});
 });
 
 it('places an object that rests in the target', () => {
-  const carry = moveHandAlong([...PICK_UP_XS, 300, 500, 500, 500, 500]);
+  const drag = moveHandAlong([...PICK_UP_XS, 300, 500, 500, 500, 500]);
 
-  expect(carry.isPlaced).toBe(true);
+  expect(drag.isPlaced).toBe(true);
 });
 
 it('records the movement without the dwells at its ends', () => {
-  const carry = moveHandAlong([...PICK_UP_XS, 100, 300, 500, 500, 500, 500]);
+  const drag = moveHandAlong([...PICK_UP_XS, 100, 300, 500, 500, 500, 500]);
 
-  expect(carry.strokes).toEqual([
+  expect(drag.strokes).toEqual([
     [
       {x: 100, y: 0, timeMs: 500},
       {x: 300, y: 0, timeMs: 600},
@@ -42,11 +42,11 @@ it('records the movement without the dwells at its ends', () => {
 });
 
 it('leaves a dropped object where it fell', () => {
-  const carry = moveHandAlong([...PICK_UP_XS, 300]);
+  const drag = moveHandAlong([...PICK_UP_XS, 300]);
 
-  carry.dropObject();
+  drag.dropObject();
 
-  expect(carry).toMatchObject({
+  expect(drag).toMatchObject({
     isHeld: false,
     isPlaced: false,
     object: {x: 300},

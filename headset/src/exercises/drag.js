@@ -16,11 +16,11 @@ const trimStroke = stroke => {
  * Moves one trial's object with a hand that need not grip: resting on the
  * object picks it up, and resting in the target puts it down.
  */
-export const createCarry = trial => {
+export const createDrag = trial => {
   const xs = new Float32Array(MAX_SAMPLE_COUNT);
   const ys = new Float32Array(MAX_SAMPLE_COUNT);
   const timesMs = new Float32Array(MAX_SAMPLE_COUNT);
-  const carry = {
+  const drag = {
     object: {...trial.object},
     strokes: [],
     isHeld: false,
@@ -39,7 +39,7 @@ export const createCarry = trial => {
       })),
     );
     if (stroke.length > 1) {
-      carry.strokes.push(stroke);
+      drag.strokes.push(stroke);
     }
     sampleCount = 0;
   };
@@ -48,39 +48,39 @@ export const createCarry = trial => {
     if (sampleCount === MAX_SAMPLE_COUNT) {
       endStroke();
     }
-    carry.object.x = point.x;
-    carry.object.y = point.y;
+    drag.object.x = point.x;
+    drag.object.y = point.y;
     xs[sampleCount] = point.x;
     ys[sampleCount] = point.y;
-    timesMs[sampleCount] = carry.timeMs;
+    timesMs[sampleCount] = drag.timeMs;
     sampleCount += 1;
   };
 
-  carry.dropObject = () => {
-    carry.dwellMs = 0;
-    if (carry.isHeld) {
+  drag.dropObject = () => {
+    drag.dwellMs = 0;
+    if (drag.isHeld) {
       endStroke();
-      carry.isHeld = false;
-      carry.isPlaced = isInsideCircle(carry.object, trial.target);
+      drag.isHeld = false;
+      drag.isPlaced = isInsideCircle(drag.object, trial.target);
     }
   };
 
   /** `point` is the fingertip on the board, `deltaMs` after the previous call. */
-  carry.moveHand = (point, deltaMs) => {
-    carry.timeMs += deltaMs;
-    const goal = carry.isHeld ? trial.target : carry.object;
-    carry.dwellMs = isInsideCircle(point, goal) ? carry.dwellMs + deltaMs : 0;
-    if (!carry.isHeld && carry.dwellMs >= reachAndDrag.DWELL_MS) {
-      carry.isHeld = true;
-      carry.dwellMs = 0;
+  drag.moveHand = (point, deltaMs) => {
+    drag.timeMs += deltaMs;
+    const goal = drag.isHeld ? trial.target : drag.object;
+    drag.dwellMs = isInsideCircle(point, goal) ? drag.dwellMs + deltaMs : 0;
+    if (!drag.isHeld && drag.dwellMs >= reachAndDrag.DWELL_MS) {
+      drag.isHeld = true;
+      drag.dwellMs = 0;
     }
-    if (carry.isHeld) {
+    if (drag.isHeld) {
       moveObject(point);
     }
-    if (carry.dwellMs >= reachAndDrag.DWELL_MS) {
-      carry.dropObject();
+    if (drag.dwellMs >= reachAndDrag.DWELL_MS) {
+      drag.dropObject();
     }
   };
 
-  return carry;
+  return drag;
 };
