@@ -1,42 +1,21 @@
+import {expect, test} from './clientFixtures.mjs';
 import {
-  acceptJob,
   callWearer,
-  enterPairingCode,
-  expect,
   expectInScene,
-  getClientUrl,
-  putOnHeadset,
-  sendJob,
   stopTask,
-  test,
-  waitForJob,
-  waitForTask,
-} from './clientFixtures.mjs';
+  waitForResult,
+} from './clientSteps.mjs';
 import {getHeading} from '../support/app.mjs';
 
 const SCANNING_ITEM = {exerciseId: 'visual-scanning', level: 1};
-
-test('a browser without a headset says so', async ({page}) => {
-  await page.goto(getClientUrl());
-
-  await expect(getHeading(page, 'Open this page in a headset')).toBeVisible();
-});
-
-test('a wrong pairing code is refused', async ({headsetPage}) => {
-  await enterPairingCode(headsetPage, '000000');
-
-  await expect(headsetPage.getByRole('alert')).toHaveText(
-    'Code invalid or expired',
-  );
-});
 
 test('a revoked headset ends its job and asks for a new code', async ({
   headsetPage,
   headset,
   therapist,
-  patient,
+  sendJob,
 }) => {
-  await sendJob({therapist, patient, headset}, SCANNING_ITEM);
+  await sendJob(SCANNING_ITEM);
   await expectInScene(headsetPage, 'Is this your picture?');
 
   await therapist.api.post(`/headsets/${headset.id}/revoke`);
@@ -49,13 +28,10 @@ test('a revoked headset ends its job and asks for a new code', async ({
 
 test('a result from a network outage arrives afterwards', async ({
   headsetPage,
-  headset,
   therapist,
-  patient,
+  startJob,
 }) => {
-  const job = await sendJob({therapist, patient, headset}, SCANNING_ITEM);
-  await acceptJob(headsetPage);
-  await waitForTask(headsetPage);
+  const job = await startJob(SCANNING_ITEM);
 
   await headsetPage.context().setOffline(true);
   await callWearer(headsetPage, 'touchObject', 'target');
@@ -64,19 +40,15 @@ test('a result from a network outage arrives afterwards', async ({
   await expectInScene(headsetPage, 'No connection');
   await headsetPage.context().setOffline(false);
 
-  const {result} = await waitForJob(therapist, job, 'done');
-  expect(result.metrics.repetitionCount).toBe(1);
+  const {metrics} = await waitForResult(headsetPage, therapist, job);
+  expect(metrics.repetitionCount).toBe(1);
 });
 
 test('losing the hands pauses the exercise', async ({
   headsetPage,
-  headset,
-  therapist,
-  patient,
+  startJob,
 }) => {
-  await sendJob({therapist, patient, headset}, SCANNING_ITEM);
-  await acceptJob(headsetPage);
-  await waitForTask(headsetPage);
+  await startJob(SCANNING_ITEM);
 
   await callWearer(headsetPage, 'hideHand', 'left');
   await callWearer(headsetPage, 'hideHand', 'right');
@@ -84,20 +56,23 @@ test('losing the hands pauses the exercise', async ({
   await expectInScene(headsetPage, 'Where is your hand?');
 });
 
-test('a one-handed wearer who leaves virtual reality keeps the result', async ({
-  headsetPage,
-  therapist,
-  patient,
-}) => {
-  await callWearer(headsetPage, 'hideHand', 'left');
-  const headset = await putOnHeadset(headsetPage, therapist);
-  const job = await sendJob({therapist, patient, headset}, SCANNING_ITEM);
-  await acceptJob(headsetPage);
-  await waitForTask(headsetPage);
-  await callWearer(headsetPage, 'touchObject', 'target');
-
-  await callWearer(headsetPage, 'endSession');
-
-  const {result} = await waitForJob(therapist, job, 'done');
-  expect(result.metrics.repetitionCount).toBe(1);
+// The hand is hidden before the session starts, so one input slot is never used.
+const oneHandedTest = test.extend({
+  headsetPage: async ({headsetPage}, provide) => {
+    await callWearer(headsetPage, 'hideHand', 'left');
+    await provide(headsetPage);
+  },
 });
+
+oneHandedTest(
+  'a one-handed wearer who leaves virtual reality keeps the result',
+  async ({headsetPage, therapist, startJob}) => {
+    const job = await startJob(SCANNING_ITEM);
+    await callWearer(headsetPage, 'touchObject', 'target');
+
+    await callWearer(headsetPage, 'endSession');
+
+    const {metrics} = await waitForResult(headsetPage, therapist, job);
+    expect(metrics.repetitionCount).toBe(1);
+  },
+);

@@ -1,8 +1,8 @@
 /** Drives the real build of the headset client, as the server serves it, on an emulated headset. */
 import {fileURLToPath} from 'node:url';
 
+import {startPairedSession, acceptJob, waitForTask} from './clientSteps.mjs';
 import {publishPlan} from '../support/api.mjs';
-import {tapButton} from '../support/app.mjs';
 import {test as baseTest, expect} from '../support/fixtures.mjs';
 
 // Rendering is in software, so each pixel costs time.
@@ -12,81 +12,6 @@ const SCRIPT_PATHS = ['iwer/build/iwer.js', './emulatedWearer.js'].map(
 );
 
 export const getClientUrl = () => `${process.env.PREVIEW_API_URL}/headset/`;
-
-/** Calls `method` of the wearer in emulatedWearer.js. */
-export const callWearer = (page, method, ...parameters) =>
-  page.evaluate(
-    ([name, values]) => window.wearer[name](...values),
-    [method, parameters],
-  );
-
-/** Waits for a dialog's title, a prompt or a button's label in the scene. */
-export const expectInScene = (page, name) =>
-  expect
-    .poll(() => callWearer(page, 'countObjects', name), name)
-    .toBeGreaterThan(0);
-
-export const touchButton = async (page, label) => {
-  await expectInScene(page, label);
-  await callWearer(page, 'touchObject', label);
-};
-
-export const enterPairingCode = async (page, pairingCode) => {
-  for (const digit of pairingCode) {
-    await tapButton(page, digit);
-  }
-  await tapButton(page, 'Pair');
-};
-
-/** Pairs the client with the admin's clinic, starts its session and returns the headset. */
-export const putOnHeadset = async (page, admin) => {
-  const headset = await admin.api.post('/headsets', {label: 'Gym headset'});
-  await enterPairingCode(page, headset.pairingCode);
-  await tapButton(page, 'Start');
-  await page.waitForFunction(() => window.wearer.device.activeSession);
-  return headset;
-};
-
-export const sendJob = async (
-  {therapist, patient, headset},
-  {durationSec, ...item},
-) => {
-  const plan = await publishPlan(therapist, patient, [
-    {device: 'headset', ...item},
-  ]);
-  return therapist.api.post('/headset-jobs', {
-    headsetId: headset.id,
-    planItemId: plan.items[0].id,
-    durationSec,
-  });
-};
-
-export const acceptJob = async page => {
-  await touchButton(page, 'Yes, it is mine');
-  await touchButton(page, 'I am ready');
-};
-
-export const measureReach = async page => {
-  await callWearer(page, 'drawCircle', 'left', 0.3);
-  await page.clock.fastForward(10000);
-};
-
-export const waitForTask = async page => {
-  await page.clock.fastForward(3000);
-  await expectInScene(page, 'Pause');
-};
-
-export const stopTask = async page => {
-  await touchButton(page, 'Pause');
-  await touchButton(page, 'Stop for now');
-};
-
-/** Waits until `job` is in `state` on the server, and returns it. */
-export const waitForJob = async (therapist, job, state) => {
-  const fetchJob = () => therapist.api.get(`/headset-jobs/${job.id}`);
-  await expect.poll(fetchJob).toMatchObject({state});
-  return fetchJob();
-};
 
 export const test = baseTest.extend({
   /** The unpaired client. Fails its test on an error, or on a request to another origin. */
@@ -103,7 +28,9 @@ export const test = baseTest.extend({
       }
     });
     page.on('request', request => origins.add(new URL(request.url()).origin));
-    await page.clock.install();
+    // Frames and timers run only when a step of clientSteps.mjs advances this clock.
+    await page.clock.install({time: 0});
+    await page.clock.pauseAt(Date.now());
     for (const path of SCRIPT_PATHS) {
       await page.addInitScript({path});
     }
@@ -118,7 +45,29 @@ export const test = baseTest.extend({
 
   /** The server's record of that client, once it is paired and worn. */
   headset: async ({headsetPage, therapist}, provide) =>
-    provide(await putOnHeadset(headsetPage, therapist)),
+    provide(await startPairedSession(headsetPage, therapist)),
+
+  /** Sends that headset a job for a new plan item, and resolves to the job. */
+  sendJob: ({therapist, patient, headset}, provide) =>
+    provide(async ({durationSec, ...item}) => {
+      const plan = await publishPlan(therapist, patient, [
+        {device: 'headset', ...item},
+      ]);
+      return therapist.api.post('/headset-jobs', {
+        headsetId: headset.id,
+        planItemId: plan.items[0].id,
+        durationSec,
+      });
+    }),
+
+  /** Sends a job, and resolves to it once its task is running. */
+  startJob: ({headsetPage, sendJob}, provide) =>
+    provide(async item => {
+      const job = await sendJob(item);
+      await acceptJob(headsetPage);
+      await waitForTask(headsetPage);
+      return job;
+    }),
 });
 
 export {expect};

@@ -1,10 +1,10 @@
 /**
  * Runs in the page, after iwer and before the client. It installs an emulated
- * headset, and sees the scene through the hook of the three.js developer tools.
+ * headset, and reads the scene through the hook of the three.js developer tools.
  */
 (() => {
-  const LAP_POSITION = {x: 0, y: -0.75, z: -0.05};
-  const CARRY_DURATION_MS = 1000;
+  const REST_POSITION_M = {x: 0, y: -0.75, z: -0.05};
+  const DRAG_STEP_COUNT = 5;
   const CIRCLE_STEP_COUNT = 8;
 
   const device = new window.IWER.XRDevice(window.IWER.metaQuest3);
@@ -12,15 +12,20 @@
   device.primaryInputMode = 'hand';
   const inputs = [device.hands, device.controllers].flatMap(Object.values);
   inputs.forEach(({position}) =>
-    position.set(...Object.values(LAP_POSITION)).add(device.position),
+    position.set(...Object.values(REST_POSITION_M)).add(device.position),
   );
 
   let scene;
   let renderer;
   window.__THREE_DEVTOOLS__ = new EventTarget();
   window.__THREE_DEVTOOLS__.addEventListener('observe', ({detail}) => {
-    scene = detail.isScene ? detail : scene;
-    renderer = detail.isWebGLRenderer ? detail : renderer;
+    if (detail.isScene) {
+      scene = detail;
+      // Software rasterization takes about 90% of a frame, so only countDrawCalls draws.
+      scene.visible = false;
+    } else if (detail.isWebGLRenderer) {
+      renderer = detail;
+    }
   });
 
   const waitForFrame = () =>
@@ -34,10 +39,10 @@
 
   const listVisibleObjects = name => {
     const objects = [];
-    scene.traverseVisible(
-      object => object.name === name && objects.push(object),
-    );
-    return objects;
+    for (const child of scene.children) {
+      child.traverseVisible(object => objects.push(object));
+    }
+    return objects.filter(object => object.name === name);
   };
 
   const waitForObject = async name => {
@@ -72,7 +77,7 @@
     const object = await waitForObject(name);
     await aimInput(getPosition(object));
     await waitUntil(() => !listVisibleObjects(name).includes(object));
-    await moveFingertip('right', LAP_POSITION);
+    await moveFingertip('right', REST_POSITION_M);
   };
 
   const aimRay = ({x, y}) => {
@@ -81,14 +86,15 @@
   };
 
   window.wearer = {
-    device,
     countObjects: name => listVisibleObjects(name).length,
     getFingertipPosition: side => ({...getFingertipPosition(side)}),
     moveFingertip,
 
     countDrawCalls: async () => {
       device.stereoEnabled = true;
+      scene.visible = true;
       await waitForFrame();
+      scene.visible = false;
       return renderer.info.render.calls;
     },
 
@@ -103,6 +109,9 @@
         device.controllers.right.updateButtonValue('trigger', 1);
         await waitForFrame();
         device.controllers.right.updateButtonValue('trigger', 0);
+        await waitForFrame();
+        // A ray that stayed would select the object by dwell.
+        await aimRay(REST_POSITION_M);
       }),
 
     drawCircle: async (side, radius) => {
@@ -114,11 +123,11 @@
           z: -0.45,
         });
       }
-      await moveFingertip(side, LAP_POSITION);
+      await moveFingertip(side, REST_POSITION_M);
     },
 
-    /** Carries the object to its target along the two equal sides of a right triangle. */
-    carryObjectAroundCorner: async side => {
+    /** Drags the object to its target along the two equal sides of a right triangle. */
+    dragObjectAroundCorner: async side => {
       const object = await waitForObject('object');
       const center = getPosition(object);
       const start = center.clone().setX(center.x + 0.002);
@@ -132,24 +141,26 @@
         [start, corner],
         [corner, end],
       ]) {
-        const startMs = performance.now();
-        for (let share = 0; share < 1;) {
-          share = Math.min(
-            1,
-            (2 * (performance.now() - startMs)) / CARRY_DURATION_MS,
+        for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+          await moveFingertip(
+            side,
+            from.clone().lerp(to, step / DRAG_STEP_COUNT),
           );
-          await moveFingertip(side, from.clone().lerp(to, share));
         }
       }
       await waitUntil(
         () => !getPosition(listVisibleObjects('target')[0]).equals(end),
       );
-      await moveFingertip(side, LAP_POSITION);
+      await moveFingertip(side, REST_POSITION_M);
     },
 
-    pinchFingers: side => device.hands[side].updatePinchValue(1),
+    pinchFingers: async side => {
+      // The client needs one frame with the open hand as its start pose.
+      await waitForFrame();
+      device.hands[side].updatePinchValue(1);
+    },
 
-    pickUpControllers: () => {
+    switchToControllers: () => {
       device.primaryInputMode = 'controller';
     },
 
