@@ -3,7 +3,7 @@ import {computeDistance} from './geometry.js';
 const TREMOR_INTERVAL_MS = 350;
 const TREMOR_RADIUS_DP = 48;
 
-/** Tells whether `touch` is a tremor's repeat of `previousTouch`, if any. */
+/** Returns whether `touch` is a tremor's repeat of `previousTouch`, if any. */
 export const isRepeatedTouch = (touch, previousTouch) => {
   'worklet';
   return (

@@ -1,7 +1,7 @@
-import {interpolateLevel} from '../levels.js';
+import {interpolateLevel, normalizeLevel} from '../levels.js';
 import {pickNumber, shuffleItems} from '../random.js';
 import {buildMetrics, computeMean, computePercent} from '../scoring.js';
-import {getSimilarDistractorShare, listStimulusKinds} from './stimuli.js';
+import {listStimulusKinds} from './stimuli.js';
 
 const BLOCK_TRIAL_COUNT = 10;
 // Most trials ask for a tap, so that withholding one takes inhibition.
@@ -11,7 +11,7 @@ const DELAY_JITTER_SHARE = 0.3;
 export const getLevelParameters = level => ({
   visibleMs: interpolateLevel(level, {easiest: 4000, hardest: 550}),
   meanDelayMs: interpolateLevel(level, {easiest: 1500, hardest: 700}),
-  similarDistractorShare: getSimilarDistractorShare(level),
+  similarDistractorShare: normalizeLevel(level),
 });
 
 /** Returns trials {kind, delayMs}. `kind` is target, similar or different. */

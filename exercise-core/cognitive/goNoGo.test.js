@@ -30,13 +30,13 @@ const simulateTally = (player, level, blockCount = 10) => {
 const simulateSession = (player, level) =>
   goNoGo.computeMetrics(simulateTally(player, level));
 
-it('lets a slow player earn a raise at level 1', () => {
+it('lets a slow player reach the raise threshold at level 1', () => {
   expect(simulateSession(slowPlayer, 1).score).toBeGreaterThanOrEqual(
     RAISE_THRESHOLD,
   );
 });
 
-it('scores that player below the threshold at level 10', () => {
+it('scores a slow player below the raise threshold at level 10', () => {
   expect(simulateSession(slowPlayer, 10).score).toBeLessThan(RAISE_THRESHOLD);
 });
 

@@ -20,28 +20,30 @@ const simulateTally = ({memorySize, level, turnCount = 300}) => {
   const random = createRandom(7);
   let tally = memoryCards.createTally();
   let board = createBoard(level, random);
-  let memory = range(memorySize);
+  let rememberedIndexes = range(memorySize);
   while (tally.turnCount < turnCount) {
     const {cards, matchedIndexes} = board;
-    const indexes = range(cards.length).filter(
+    const unmatchedIndexes = range(cards.length).filter(
       index => !matchedIndexes.includes(index),
     );
-    const first = pickItem(random, indexes);
-    const others = indexes.filter(index => index !== first);
-    const partner = others.find(index => cards[index] === cards[first]);
-    const second = memory.includes(partner)
-      ? partner
-      : pickItem(random, others);
+    const firstIndex = pickItem(random, unmatchedIndexes);
+    const otherIndexes = unmatchedIndexes.filter(index => index !== firstIndex);
+    const partnerIndex = otherIndexes.find(
+      index => cards[index] === cards[firstIndex],
+    );
+    const secondIndex = rememberedIndexes.includes(partnerIndex)
+      ? partnerIndex
+      : pickItem(random, otherIndexes);
     const turn = memoryCards.turnCard(
-      memoryCards.turnCard(board, first).board,
-      second,
+      memoryCards.turnCard(board, firstIndex).board,
+      secondIndex,
     );
     const {isLastPair} = turn.result;
     tally = memoryCards.recordResult(tally, turn.result);
     board = isLastPair ? createBoard(level, random) : turn.board;
-    memory = isLastPair
+    rememberedIndexes = isLastPair
       ? range(memorySize)
-      : [second, first, ...memory].slice(0, memorySize);
+      : [secondIndex, firstIndex, ...rememberedIndexes].slice(0, memorySize);
   }
   return tally;
 };
@@ -55,13 +57,13 @@ const turnCards = indexes =>
     board: {...createBoard(2), cards: [...'ABCABC']},
   });
 
-it('lets a player who remembers 3 cards earn a raise at level 1', () => {
+it('lets a player who remembers 3 cards reach the raise threshold at level 1', () => {
   expect(
     simulateSession({memorySize: 3, level: 1}).score,
   ).toBeGreaterThanOrEqual(RAISE_THRESHOLD);
 });
 
-it('scores that player below the threshold at level 10', () => {
+it('scores a player who remembers 3 cards below the raise threshold at level 10', () => {
   expect(simulateSession({memorySize: 3, level: 10}).score).toBeLessThan(
     RAISE_THRESHOLD,
   );

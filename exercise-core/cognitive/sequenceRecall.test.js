@@ -39,19 +39,19 @@ const simulateTally = ({span, level, sequenceCount = 60}) => {
 
 const simulateSession = player => computeMetrics(simulateTally(player));
 
-it('lets a player with a span of 2 earn a raise at level 1', () => {
+it('lets a player with a span of 2 reach the raise threshold at level 1', () => {
   expect(simulateSession({span: 2, level: 1}).score).toBeGreaterThanOrEqual(
     RAISE_THRESHOLD,
   );
 });
 
-it('scores that player below the threshold at level 10', () => {
+it('scores a player with a span of 2 below the raise threshold at level 10', () => {
   expect(simulateSession({span: 2, level: 10}).score).toBeLessThan(
     RAISE_THRESHOLD,
   );
 });
 
-it('gives no raise to a player whose span is one short of the level', () => {
+it('scores a player whose span is one short of the level below the raise threshold', () => {
   expect(simulateSession({span: 4, level: 7}).score).toBeLessThan(
     RAISE_THRESHOLD,
   );

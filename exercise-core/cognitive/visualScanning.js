@@ -2,10 +2,10 @@ import {range} from 'd3-array';
 
 import {computeCenterOfCancellation} from './centerOfCancellation.js';
 import {fitGrid} from '../grid.js';
-import {interpolateLevel} from '../levels.js';
+import {interpolateLevel, normalizeLevel} from '../levels.js';
 import {pickNumber, shuffleItems} from '../random.js';
 import {buildMetrics, computeMean, computePercent} from '../scoring.js';
-import {getSimilarDistractorShare, listStimulusKinds} from './stimuli.js';
+import {listStimulusKinds} from './stimuli.js';
 
 const ITEM_COUNTS = [6, 8, 12, 16, 20, 24, 30, 36, 42, 48];
 const TARGET_SHARE = 1 / 3;
@@ -17,7 +17,7 @@ const LAST_ANCHOR_CUE_LEVEL = 5;
 
 export const getLevelParameters = level => ({
   itemCount: ITEM_COUNTS[level - 1],
-  similarDistractorShare: getSimilarDistractorShare(level),
+  similarDistractorShare: normalizeLevel(level),
   hasAnchorCue: level <= LAST_ANCHOR_CUE_LEVEL,
   // A board ends when this long passes without a hit.
   searchTimeoutMs: interpolateLevel(level, {easiest: 40000, hardest: 6000}),

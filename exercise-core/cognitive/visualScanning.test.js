@@ -15,7 +15,7 @@ const SLOW_INSPECTION_MS = 3000;
 const isTarget = item => item.kind === 'target';
 
 // Inspects item after item, and takes similar ones for targets.
-const searchSlowly = (items, level) => {
+const selectItemsSlowly = (items, level) => {
   const {searchTimeoutMs} = visualScanning.getLevelParameters(level);
   const inspectedItems = [];
   let searchMs = SLOW_INSPECTION_MS;
@@ -29,15 +29,15 @@ const searchSlowly = (items, level) => {
   return inspectedItems.filter(item => item.kind !== 'different');
 };
 
-const searchRightHalf = items =>
+const selectRightHalfTargets = items =>
   items.filter(item => isTarget(item) && item.x > PHONE_BOARD.width / 2);
 
-const tapEverything = items =>
+const selectEveryItem = items =>
   items.slice(0, items.findLastIndex(isTarget) + 1);
 
-const listBoards = (level, count = 30) => {
+const listBoards = (level, boardCount = 30) => {
   const random = createRandom(level);
-  return range(count).map(() =>
+  return range(boardCount).map(() =>
     visualScanning.createItems({level, random, area: PHONE_BOARD}),
   );
 };
@@ -59,18 +59,20 @@ const simulateTally = (selectItems, level, boardCount) =>
 const simulateSession = (selectItems, level) =>
   visualScanning.computeMetrics(simulateTally(selectItems, level));
 
-it('lets a slow player earn a raise at level 1', () => {
-  expect(simulateSession(searchSlowly, 1).score).toBeGreaterThanOrEqual(
+it('lets a slow player reach the raise threshold at level 1', () => {
+  expect(simulateSession(selectItemsSlowly, 1).score).toBeGreaterThanOrEqual(
     RAISE_THRESHOLD,
   );
 });
 
-it('scores that player below the threshold at level 10', () => {
-  expect(simulateSession(searchSlowly, 10).score).toBeLessThan(RAISE_THRESHOLD);
+it('scores a slow player below the raise threshold at level 10', () => {
+  expect(simulateSession(selectItemsSlowly, 10).score).toBeLessThan(
+    RAISE_THRESHOLD,
+  );
 });
 
 it.each(LEVELS)('scores tapping everywhere below 50 at level %i', level => {
-  expect(simulateSession(tapEverything, level).score).toBeLessThan(50);
+  expect(simulateSession(selectEveryItem, level).score).toBeLessThan(50);
 });
 
 it('scores doing nothing 0 and omits the centre of cancellation', () => {
@@ -83,7 +85,7 @@ it('scores doing nothing 0 and omits the centre of cancellation', () => {
 });
 
 it('counts left neglect as omissions on the left', () => {
-  expect(simulateSession(searchRightHalf, 3)).toMatchObject({
+  expect(simulateSession(selectRightHalfTargets, 3)).toMatchObject({
     score: 50,
     leftOmissionCount: 60,
     rightOmissionCount: 0,
@@ -92,7 +94,7 @@ it('counts left neglect as omissions on the left', () => {
 
 it('shifts the centre of cancellation to the right for left neglect', () => {
   expect(
-    simulateSession(searchRightHalf, 10).centerOfCancellation,
+    simulateSession(selectRightHalfTargets, 10).centerOfCancellation,
   ).toBeGreaterThan(0.5);
 });
 
@@ -108,13 +110,13 @@ it('counts hits but no omissions on a board that did not end', () => {
 });
 
 it('records the metrics that the catalogue lists', () => {
-  expect(Object.keys(simulateSession(searchSlowly, 1))).toEqual(
+  expect(Object.keys(simulateSession(selectItemsSlowly, 1))).toEqual(
     getCatalogueEntry('visual-scanning').metrics,
   );
 });
 
 it('keeps the tally of 60 minutes under 1 KB', () => {
-  const tally = simulateTally(searchSlowly, 1, 300);
+  const tally = simulateTally(selectItemsSlowly, 1, 300);
 
   expect(JSON.stringify(tally).length).toBeLessThan(1000);
 });

@@ -16,9 +16,9 @@ const STRAIGHT_PATH = {
   corridorWidth: 40,
 };
 
-const traceExactly = ({points}) => points;
+const createExactTrace = ({points}) => points;
 
-const traceShakily = ({points}, random) => {
+const createShakyTrace = ({points}, random) => {
   const getError = randomNormal.source(random)(0, 18);
   return [...points, ...Array(20).fill(points.at(-1))].map(({x, y}) => ({
     x: x + getError(),
@@ -26,7 +26,7 @@ const traceShakily = ({points}, random) => {
   }));
 };
 
-const scribbleEverywhere = (path, random) =>
+const createRandomTrace = (path, random) =>
   range(300).map(() => ({
     x: random() * PHONE_BOARD.width,
     y: random() * PHONE_BOARD.height,
@@ -44,10 +44,10 @@ const simulateStroke = (path, points, intervalMs = 50) =>
     pathTracing.createStroke(0),
   );
 
-const listPaths = (level, count = 30) => {
+const listPaths = (level, pathCount = 30) => {
   const random = createRandom(level);
   const paths = [];
-  while (paths.length < count) {
+  while (paths.length < pathCount) {
     const previousPath = paths.at(-1);
     paths.push(
       pathTracing.createPath({level, random, area: PHONE_BOARD, previousPath}),
@@ -62,25 +62,29 @@ const recordStrokes = strokes =>
 const scoreStrokes = strokes =>
   pathTracing.computeMetrics(recordStrokes(strokes));
 
-const simulateSession = (trace, level) => {
+const simulateSession = (createTrace, level) => {
   const random = createRandom(7);
   return scoreStrokes(
-    listPaths(level).map(path => simulateStroke(path, trace(path, random))),
+    listPaths(level).map(path =>
+      simulateStroke(path, createTrace(path, random)),
+    ),
   );
 };
 
-it('lets a slow, shaky player earn a raise at level 1', () => {
-  expect(simulateSession(traceShakily, 1).score).toBeGreaterThanOrEqual(
+it('lets a slow, shaky player reach the raise threshold at level 1', () => {
+  expect(simulateSession(createShakyTrace, 1).score).toBeGreaterThanOrEqual(
     RAISE_THRESHOLD,
   );
 });
 
-it('scores that player below the threshold at level 10', () => {
-  expect(simulateSession(traceShakily, 10).score).toBeLessThan(RAISE_THRESHOLD);
+it('scores a slow, shaky player below the raise threshold at level 10', () => {
+  expect(simulateSession(createShakyTrace, 10).score).toBeLessThan(
+    RAISE_THRESHOLD,
+  );
 });
 
-it('scores scribbling everywhere below 50', () => {
-  expect(simulateSession(scribbleEverywhere, 1).score).toBeLessThan(50);
+it('scores random traces below 50', () => {
+  expect(simulateSession(createRandomTrace, 1).score).toBeLessThan(50);
 });
 
 it('scores tapping along the path 0', () => {
@@ -100,7 +104,7 @@ it('scores doing nothing 0 and omits the movement metrics', () => {
 });
 
 it('records the metrics that the catalogue lists', () => {
-  expect(Object.keys(simulateSession(traceShakily, 1))).toEqual(
+  expect(Object.keys(simulateSession(createShakyTrace, 1))).toEqual(
     getCatalogueEntry('path-tracing').metrics,
   );
 });
@@ -135,14 +139,14 @@ it('keeps the tally of 60 minutes under 1 KB', () => {
   expect(JSON.stringify(tally).length).toBeLessThan(1000);
 });
 
-it('never repeats a shape at once', () => {
+it('never picks a shape twice in a row', () => {
   expect(
     pairs(listPaths(1), (previous, path) => previous.shape === path.shape),
   ).not.toContain(true);
 });
 
-it.each(LEVELS)('gives exact traces full marks at level %i', level => {
-  expect(simulateSession(traceExactly, level)).toMatchObject({
+it.each(LEVELS)('scores exact traces 100 at level %i', level => {
+  expect(simulateSession(createExactTrace, level)).toMatchObject({
     score: 100,
     repetitionCount: 30,
   });

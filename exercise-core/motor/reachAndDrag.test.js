@@ -1,9 +1,8 @@
 import {mean, range} from 'd3-array';
 
 import {computeDistance, createRandom, reachAndDrag} from '../index.js';
-import {PHONE_BOARD, computeMinMargin} from '../testing/areas.js';
+import {PHONE_BOARD, TABLET_AREA, computeMinMargin} from '../testing/areas.js';
 import {
-  TABLET_AREA,
   getCatalogueEntry,
   getRaiseThreshold,
   listLevels,
@@ -26,15 +25,15 @@ const createStroke = ({from, to, durationMs, tremorDp = 0, startMs = 0}) =>
     };
   });
 
-const dragSteadily = ({object, target}) => [
+const createSteadyDrag = ({object, target}) => [
   createStroke({from: object, to: target, durationMs: 800}),
 ];
 
-const dragShakily = ({object, target}) => [
+const createShakyDrag = ({object, target}) => [
   createStroke({from: object, to: target, durationMs: 4000, tremorDp: 5}),
 ];
 
-const dragEverywhere = ({object, target}, random) => {
+const createRandomDrag = ({object, target}, random) => {
   const detours = range(4).map(() => ({
     x: random() * TABLET_AREA.width,
     y: random() * TABLET_AREA.height,
@@ -47,35 +46,37 @@ const dragEverywhere = ({object, target}, random) => {
   ];
 };
 
-const listTrials = ({level, area = TABLET_AREA, count = 100}) => {
+const listTrials = ({level, area = TABLET_AREA, trialCount = 100}) => {
   const random = createRandom(level);
-  return range(count).map(() =>
+  return range(trialCount).map(() =>
     reachAndDrag.createTrial({level, random, area, affectedSide: 'left'}),
   );
 };
 
-const simulateTally = (drag, level, count = 20) => {
+const simulateTally = (createDrag, level, trialCount = 20) => {
   const random = createRandom(7);
-  return listTrials({level, count})
-    .map(trial => ({level, strokes: drag(trial, random)}))
+  return listTrials({level, trialCount})
+    .map(trial => ({level, strokes: createDrag(trial, random)}))
     .reduce(reachAndDrag.recordResult, reachAndDrag.createTally());
 };
 
-const simulateSession = (drag, level) =>
-  reachAndDrag.computeMetrics(simulateTally(drag, level));
+const simulateSession = (createDrag, level) =>
+  reachAndDrag.computeMetrics(simulateTally(createDrag, level));
 
-it('lets a slow, shaky player earn a raise at level 1', () => {
-  expect(simulateSession(dragShakily, 1).score).toBeGreaterThanOrEqual(
+it('lets a slow, shaky player reach the raise threshold at level 1', () => {
+  expect(simulateSession(createShakyDrag, 1).score).toBeGreaterThanOrEqual(
     RAISE_THRESHOLD,
   );
 });
 
-it('scores that player below the threshold at level 10', () => {
-  expect(simulateSession(dragShakily, 10).score).toBeLessThan(RAISE_THRESHOLD);
+it('scores a slow, shaky player below the raise threshold at level 10', () => {
+  expect(simulateSession(createShakyDrag, 10).score).toBeLessThan(
+    RAISE_THRESHOLD,
+  );
 });
 
 it('scores dragging everywhere below 50', () => {
-  expect(simulateSession(dragEverywhere, 1).score).toBeLessThan(50);
+  expect(simulateSession(createRandomDrag, 1).score).toBeLessThan(50);
 });
 
 it('scores doing nothing 0 and omits the movement metrics', () => {
@@ -86,37 +87,39 @@ it('scores doing nothing 0 and omits the movement metrics', () => {
 });
 
 it('records the metrics that the catalogue lists', () => {
-  expect(Object.keys(simulateSession(dragSteadily, 1))).toEqual(
+  expect(Object.keys(simulateSession(createSteadyDrag, 1))).toEqual(
     getCatalogueEntry('reach-and-drag').metrics,
   );
 });
 
 it('rates a shaky drag as less smooth than a steady one', () => {
-  expect(simulateSession(dragShakily, 1).smoothnessSparc).toBeLessThan(
-    simulateSession(dragSteadily, 1).smoothnessSparc,
+  expect(simulateSession(createShakyDrag, 1).smoothnessSparc).toBeLessThan(
+    simulateSession(createSteadyDrag, 1).smoothnessSparc,
   );
 });
 
 it('omits the smoothness of movements under 250 ms', () => {
-  const dragQuickly = ({object, target}) => [
+  const createFastDrag = ({object, target}) => [
     createStroke({from: object, to: target, durationMs: 240}),
   ];
 
-  expect(simulateSession(dragQuickly, 1)).not.toHaveProperty('smoothnessSparc');
+  expect(simulateSession(createFastDrag, 1)).not.toHaveProperty(
+    'smoothnessSparc',
+  );
 });
 
 it('excludes the rest after a drop from the movement time', () => {
   const corner = {x: 0, y: 0};
-  const dragWithDrop = ({object, target}) => [
+  const createInterruptedDrag = ({object, target}) => [
     createStroke({from: object, to: corner, durationMs: 600}),
     createStroke({from: corner, to: target, durationMs: 400, startMs: 9000}),
   ];
 
-  expect(simulateSession(dragWithDrop, 1).movementTimeMs).toBe(1000);
+  expect(simulateSession(createInterruptedDrag, 1).movementTimeMs).toBe(1000);
 });
 
 it('keeps the tally of 60 minutes under 2 KB', () => {
-  const tally = simulateTally(dragShakily, 5, 720);
+  const tally = simulateTally(createShakyDrag, 5, 720);
 
   expect(JSON.stringify(tally).length).toBeLessThan(2000);
 });
@@ -127,7 +130,7 @@ it.each([
 ])(
   'puts %p of the targets on the affected side at level %i',
   (share, level) => {
-    const trials = listTrials({level, count: 500});
+    const trials = listTrials({level, trialCount: 500});
 
     expect(
       mean(trials, ({target}) => (target.x < TABLET_AREA.width / 2 ? 1 : 0)),
@@ -137,7 +140,7 @@ it.each([
 
 it.each(LEVELS.slice(1))('shrinks the target on a phone at level %i', level => {
   const getDiameter = trialLevel =>
-    listTrials({level: trialLevel, area: PHONE_BOARD, count: 1})[0].target
+    listTrials({level: trialLevel, area: PHONE_BOARD, trialCount: 1})[0].target
       .diameter;
 
   expect(getDiameter(level)).toBeLessThan(getDiameter(level - 1));

@@ -14,11 +14,12 @@ const interpolatePosition = (samples, timeMs) => {
   const [from, to] = [samples[index - 1], samples[index]];
   const intervalMs = to.timeMs - from.timeMs;
   const share = intervalMs > 0 ? (timeMs - from.timeMs) / intervalMs : 1;
-  const interpolate = (start = 0, end = 0) => start + share * (end - start);
+  const interpolateCoordinate = (start = 0, end = 0) =>
+    start + share * (end - start);
   return {
-    x: interpolate(from.x, to.x),
-    y: interpolate(from.y, to.y),
-    z: interpolate(from.z, to.z),
+    x: interpolateCoordinate(from.x, to.x),
+    y: interpolateCoordinate(from.y, to.y),
+    z: interpolateCoordinate(from.z, to.z),
   };
 };
 
@@ -26,8 +27,9 @@ const interpolatePosition = (samples, timeMs) => {
 export const computeSpeedProfile = (samples, sampleRateHz) => {
   const startMs = samples[0].timeMs;
   const intervalMs = 1000 / sampleRateHz;
-  const count = Math.floor((samples.at(-1).timeMs - startMs) / intervalMs) + 1;
-  const positions = range(count).map(index =>
+  const positionCount =
+    Math.floor((samples.at(-1).timeMs - startMs) / intervalMs) + 1;
+  const positions = range(positionCount).map(index =>
     interpolatePosition(samples, startMs + index * intervalMs),
   );
   return pairs(
@@ -64,12 +66,14 @@ export const computeSparc = (speedProfile, sampleRateHz) => {
   }
   const magnitudes = computeMagnitudes(speedProfile, sampleRateHz);
   const maxMagnitude = max(magnitudes);
-  const normalized = magnitudes.map(magnitude => magnitude / maxMagnitude);
-  const cutoffBin = normalized.findLastIndex(
+  const normalizedMagnitudes = magnitudes.map(
+    magnitude => magnitude / maxMagnitude,
+  );
+  const cutoffBin = normalizedMagnitudes.findLastIndex(
     magnitude => magnitude >= AMPLITUDE_THRESHOLD,
   );
   return -sum(
-    pairs(normalized.slice(0, cutoffBin + 1), (previous, magnitude) =>
+    pairs(normalizedMagnitudes.slice(0, cutoffBin + 1), (previous, magnitude) =>
       Math.hypot(1 / cutoffBin, magnitude - previous),
     ),
   );

@@ -1,6 +1,7 @@
 import {range} from 'd3-array';
 
-import {computeSparc, computeSpeedProfile} from './sparc.js';
+import {computeSparc} from '../index.js';
+import {computeSpeedProfile} from './sparc.js';
 
 it('matches the published value for a Gaussian speed profile', () => {
   const speedProfile = range(-100, 100).map(index =>

@@ -67,23 +67,23 @@ const recordMovement = (throughput, movement) => {
  * end with the hit, if any. `origin` is the previous target if that was hit.
  */
 export const recordResult = (tally, {target, origin, touches}) => {
-  const next = {...tally, targetCount: tally.targetCount + 1};
+  const nextTally = {...tally, targetCount: tally.targetCount + 1};
   const missCount = touches.findIndex(touch => isInsideCircle(touch, target));
   if (missCount >= 0) {
-    next.hitCount += 1;
-    next.firstTouchHitCount += missCount === 0 ? 1 : 0;
-    next.creditSum += CREDIT_BY_MISS_COUNT[missCount] ?? 0;
-    next.hitTimeSumMs += touches[missCount].elapsedMs;
+    nextTally.hitCount += 1;
+    nextTally.firstTouchHitCount += missCount === 0 ? 1 : 0;
+    nextTally.creditSum += CREDIT_BY_MISS_COUNT[missCount] ?? 0;
+    nextTally.hitTimeSumMs += touches[missCount].elapsedMs;
   }
   if (origin && touches.length > 0) {
-    next.throughput = recordMovement(tally.throughput, {
+    nextTally.throughput = recordMovement(tally.throughput, {
       from: origin,
       to: target,
       selection: touches[0],
       movementTimeMs: touches[0].elapsedMs,
     });
   }
-  return next;
+  return nextTally;
 };
 
 export const computeMetrics = tally =>

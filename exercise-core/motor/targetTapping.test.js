@@ -1,8 +1,8 @@
 import {randomNormal} from 'd3-random';
 
 import {createRandom, isInsideCircle, targetTapping} from '../index.js';
+import {PHONE_AREA, computeMinMargin} from '../testing/areas.js';
 import {
-  PHONE_AREA,
   getCatalogueEntry,
   getRaiseThreshold,
   listLevels,
@@ -72,17 +72,17 @@ const simulateSession = (player, level) => {
   return targetTapping.computeMetrics(tally);
 };
 
-it('lets a slow, shaky player earn a raise at level 1', () => {
+it('lets a slow, shaky player reach the raise threshold at level 1', () => {
   expect(simulateSession(shakyPlayer, 1).score).toBeGreaterThanOrEqual(
     RAISE_THRESHOLD,
   );
 });
 
-it('gives that player over 150 repetitions in 10 minutes', () => {
+it('gives a slow, shaky player over 150 repetitions in 10 minutes', () => {
   expect(simulateSession(shakyPlayer, 1).repetitionCount).toBeGreaterThan(150);
 });
 
-it('scores that player below the threshold at level 10', () => {
+it('scores a slow, shaky player below the raise threshold at level 10', () => {
   expect(simulateSession(shakyPlayer, 10).score).toBeLessThan(RAISE_THRESHOLD);
 });
 
@@ -117,17 +117,15 @@ it.each(LEVELS.slice(1))(
 
 it.each(LEVELS)('keeps targets inside a phone at level %i', level => {
   const random = createRandom(level);
-  const {width, height} = PHONE_AREA;
 
-  const margins = Array.from({length: 100}, () => {
-    const {x, y, diameter} = targetTapping.createTarget({
+  const targets = Array.from({length: 100}, () =>
+    targetTapping.createTarget({
       level,
       random,
       area: PHONE_AREA,
       previousTarget: {x: 0, y: 0},
-    });
-    return Math.min(x, y, width - x, height - y) - diameter / 2;
-  });
+    }),
+  );
 
-  expect(Math.min(...margins)).toBeGreaterThan(0);
+  expect(computeMinMargin(targets, PHONE_AREA)).toBeGreaterThan(0);
 });

@@ -32,10 +32,10 @@ describe.each([
   const levels = listLevels(exerciseId);
   const raiseThreshold = getRaiseThreshold(exerciseId);
 
-  const simulateTally = ({level, countRepetitions, minutes = 10}) => {
+  const simulateTally = ({level, countRepetitions, durationMin = 10}) => {
     const parameters = rules.getLevelParameters(level);
     let tally = rules.createTally();
-    let remainingMs = minutes * MINUTE_MS;
+    let remainingMs = durationMin * MINUTE_MS;
     for (let setIndex = 0; ; setIndex += 1) {
       const set = createPacedSet(parameters, {setIndex, remainingMs});
       if (set.repetitionCount === 0) {
@@ -51,7 +51,7 @@ describe.each([
   const simulateMetrics = options =>
     rules.computeMetrics(simulateTally(options));
 
-  it('lets a patient who tires quickly earn a raise at level 1', () => {
+  it('lets a patient who tires quickly reach the raise threshold at level 1', () => {
     const {score} = simulateMetrics({
       level: 1,
       countRepetitions: countWeakRepetitions,
@@ -60,7 +60,7 @@ describe.each([
     expect(score).toBeGreaterThanOrEqual(raiseThreshold);
   });
 
-  it('scores that patient below the threshold at the top level', () => {
+  it('scores a patient who tires quickly below the raise threshold at the top level', () => {
     const {score} = simulateMetrics({
       level: levels.at(-1),
       countRepetitions: countWeakRepetitions,
@@ -73,7 +73,7 @@ describe.each([
     const {score} = simulateMetrics({
       level: levels.at(-1),
       countRepetitions: countAllRepetitions,
-      minutes: 1,
+      durationMin: 1,
     });
 
     expect(score).toBe(100);
@@ -96,7 +96,7 @@ describe.each([
     const tally = simulateTally({
       level: 1,
       countRepetitions: countAllRepetitions,
-      minutes: 60,
+      durationMin: 60,
     });
 
     expect(JSON.stringify(tally).length).toBeLessThan(100);

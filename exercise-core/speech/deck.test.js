@@ -13,10 +13,15 @@ it('yields every item before it repeats one', () => {
   expect(new Set(items).size).toBe(20);
 });
 
-it('uses the whole pool again in another order', () => {
+it('yields every item again in the second pass', () => {
   const items = drawItems(range(20), 40);
 
   expect(new Set(items.slice(20)).size).toBe(20);
+});
+
+it('reshuffles the pool for the second pass', () => {
+  const items = drawItems(range(20), 40);
+
   expect(items.slice(20)).not.toEqual(items.slice(0, 20));
 });
 

@@ -4,6 +4,6 @@ const MIN_SPEAKING_MS_PER_CHARACTER = 35;
 
 export const CREDIT_BY_RATING = {notYet: 0, almost: 0.5, saidIt: 1};
 
-/** Tells whether a rating after `responseMs` came before anyone could have said `text`. */
+/** Returns whether a rating after `responseMs` came before anyone could have said `text`. */
 export const isPrematureRating = ({text, responseMs}) =>
   responseMs < MIN_RESPONSE_MS + MIN_SPEAKING_MS_PER_CHARACTER * text.length;

@@ -26,12 +26,12 @@ const buildResult = fields => ({
 });
 
 /** Gets each character right 94% of the time, and takes a cue after an error. */
-const playHaltingly = ({item: {text}, random}) =>
+const playHaltingTrial = ({item: {text}, random}) =>
   random() < 0.94 ** text.length
     ? [buildResult({text})]
     : [buildResult({text, rating: 'almost', cueCount: 1})];
 
-const rateRandomly = ({item: {text}, random}) => [
+const playRandomTrial = ({item: {text}, random}) => [
   buildResult({text, rating: pickItem(random, ['notYet', 'almost', 'saidIt'])}),
 ];
 
@@ -54,10 +54,10 @@ describe.each([
   const raiseThreshold = getRaiseThreshold(exerciseId);
 
   it.each(LANGUAGES)(
-    'lets a slow, halting speaker earn a raise at level 1 in %s',
+    'lets a slow, halting speaker reach the raise threshold at level 1 in %s',
     language => {
       const {score} = simulateMetrics(rules, {
-        playTrial: playHaltingly,
+        playTrial: playHaltingTrial,
         language,
       });
 
@@ -66,10 +66,10 @@ describe.each([
   );
 
   it.each(LANGUAGES)(
-    'gives that speaker no raise at level 10 in %s',
+    'scores a slow, halting speaker below the raise threshold at level 10 in %s',
     language => {
       const {score} = simulateMetrics(rules, {
-        playTrial: playHaltingly,
+        playTrial: playHaltingTrial,
         language,
         level: 10,
       });
@@ -78,13 +78,13 @@ describe.each([
     },
   );
 
-  it('gives no raise for slow random ratings', () => {
-    const {score} = simulateMetrics(rules, {playTrial: rateRandomly});
+  it('scores slow random ratings below the raise threshold', () => {
+    const {score} = simulateMetrics(rules, {playTrial: playRandomTrial});
 
     expect(score).toBeLessThan(raiseThreshold);
   });
 
-  it('gives no raise when every item needs a cue', () => {
+  it('scores below the raise threshold when every item needs a cue', () => {
     const {score} = computeResultMetrics(rules, [buildResult({cueCount: 1})]);
 
     expect(score).toBeLessThan(raiseThreshold);
@@ -123,7 +123,7 @@ describe.each([
 
   it('keeps the tally under 200 bytes over 3,600 trials', () => {
     const tally = simulateTally(rules, {
-      playTrial: playHaltingly,
+      playTrial: playHaltingTrial,
       trialCount: 3600,
     });
 

@@ -32,7 +32,7 @@ const buildResults = (missCount, responseMs = 8000) =>
   }));
 
 /** Mistakes a related picture for the word twice as often as an unrelated one. */
-const playUncertainly = ({item: word, level, random}) => {
+const playUncertainTrial = ({item: word, level, random}) => {
   const misses = rules
     .createChoices({level, random, word})
     .filter(picture => picture !== word.picture)
@@ -52,22 +52,22 @@ const collectChoices = (picture, level) => {
   );
 };
 
-it('lets a slow, uncertain player earn a raise at level 1', () => {
-  const {score} = simulateMetrics(rules, {playTrial: playUncertainly});
+it('lets a slow, uncertain player reach the raise threshold at level 1', () => {
+  const {score} = simulateMetrics(rules, {playTrial: playUncertainTrial});
 
   expect(score).toBeGreaterThanOrEqual(RAISE_THRESHOLD);
 });
 
-it('gives that player no raise at level 10', () => {
+it('scores a slow, uncertain player below the raise threshold at level 10', () => {
   const {score} = simulateMetrics(rules, {
-    playTrial: playUncertainly,
+    playTrial: playUncertainTrial,
     level: 10,
   });
 
   expect(score).toBeLessThan(RAISE_THRESHOLD);
 });
 
-it('gives no raise for tapping every picture', () => {
+it('scores tapping every picture below the raise threshold', () => {
   const {score} = simulateMetrics(rules, {playTrial: tapEveryPicture});
 
   expect(score).toBeLessThan(RAISE_THRESHOLD);

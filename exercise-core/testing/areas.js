@@ -1,3 +1,6 @@
+export const PHONE_AREA = {width: 320, height: 440};
+export const TABLET_AREA = {width: 1120, height: 640};
+
 /** The board that a 360 x 640 dp phone has left under a prompt and above a footer. */
 export const PHONE_BOARD = {width: 320, height: 360};
 

@@ -1,8 +1,5 @@
 import catalogue from '../../backend/exercises/catalogue.json';
 
-export const PHONE_AREA = {width: 320, height: 440};
-export const TABLET_AREA = {width: 1120, height: 640};
-
 export const getCatalogueEntry = exerciseId =>
   catalogue.find(entry => entry.id === exerciseId);
 

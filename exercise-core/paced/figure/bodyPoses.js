@@ -55,7 +55,7 @@ export const getKneeExtensionPose = ({extent}) => ({
 });
 
 export const getSitToStandPose = ({extent}) => {
-  // She leans until her weight is over her feet, and only then rises.
+  // The trunk leans until the weight is over the feet, and only then does the hip rise.
   const leanShare = computeSmoothstep(extent, 0, 0.4);
   const riseShare = computeSmoothstep(extent, 0.32, 1);
   const uprightShare = computeSmoothstep(extent, 0.48, 1);

@@ -1,6 +1,6 @@
 /**
- * An adult seen from her right side, facing +x, on a floor at y = 0. So the
- * near limbs are her right ones. A leg is {thigh, shank, foot}, as angles.
+ * An adult seen from the right side, facing +x, on a floor at y = 0. So the
+ * near limbs are the right ones. A leg is {thigh, shank, foot}, as angles.
  */
 import {attachJoint, solveLimbAngles} from './kinematics.js';
 
@@ -50,7 +50,7 @@ export const solveBody = ({hip, trunkAngle, near, far}) => {
   const farTrunk = attachJoint({...hip, angle: 0}, FAR_SIDE_OFFSET, trunkAngle);
   return {
     trunk,
-    // The head tilts less than the trunk, so she keeps looking ahead.
+    // The head tilts less than the trunk, so the face points ahead.
     head: attachJoint(trunk, HEAD_OFFSET, trunkAngle / 2),
     near: solveSide(trunk, near),
     far: solveSide(farTrunk, far),

@@ -3,7 +3,7 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useTheme} from '../../src/theme';
 import TaskPrompt from '../shared/TaskPrompt';
 
-/** A prompt that keeps its height as its text changes, so the positions to remember stay put. */
+/** A prompt that keeps its height as its text changes, so the positions to remember do not move. */
 const PhasePrompt = ({children}) => {
   const {typography, isCramped} = useTheme();
   const {fontScale} = useWindowDimensions();

@@ -12,7 +12,7 @@ const TAKEOVER_DISTANCE_DP = 12;
  * that it lands on the handle or slides onto it. The worklet `getHandle`
  * returns the handle's circle, or null while it cannot be held. The worklets
  * `onStart` and `onMove` receive {x, y, timeMs}. The returned worklet `endDrag`
- * lets go before the finger lifts.
+ * ends the drag before the finger lifts.
  */
 export const useDragGesture = ({
   enabled,
@@ -66,10 +66,10 @@ export const useDragGesture = ({
   const handleCandidateMove = touch => {
     'worklet';
     const {start, activeStart} = candidate.value;
-    const lead =
+    const extraDistance =
       computeDistance(start, touch) -
       computeDistance(activeStart, activeTouch.value);
-    if (lead <= TAKEOVER_DISTANCE_DP) {
+    if (extraDistance <= TAKEOVER_DISTANCE_DP) {
       return;
     }
     endDrag();

@@ -11,19 +11,19 @@ import PillButton from '../shared/PillButton';
 const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
   const {t} = useTranslation();
   const {neglectSide, isShort, isCramped} = useTheme();
-  const [count, setCount] = useState(set.repetitionCount);
+  const [confirmedCount, setConfirmedCount] = useState(set.repetitionCount);
   // Two fingers can tap before React renders, which must not record the set twice.
   const isConfirmed = useRef(false);
 
   const changeCount = nextCount => {
     onInput();
-    setCount(nextCount);
+    setConfirmedCount(nextCount);
   };
 
   const confirmCount = () => {
     if (!isConfirmed.current) {
       isConfirmed.current = true;
-      onConfirm(count);
+      onConfirm(confirmedCount);
     }
   };
 
@@ -41,22 +41,25 @@ const ConfirmationPanel = ({step: {set}, narration, onInput, onConfirm}) => {
           isIconOnly
           icon="remove"
           label={t('paced.confirmation.decrease')}
-          disabled={count === 0}
-          onTap={() => changeCount(count - 1)}
+          disabled={confirmedCount === 0}
+          onTap={() => changeCount(confirmedCount - 1)}
         />
         <AppText
           variant={isCramped ? 'heading' : 'title'}
           align="center"
           aria-live="polite"
           style={styles.count}>
-          {t('paced.counter', {number: count, total: set.repetitionCount})}
+          {t('paced.counter', {
+            number: confirmedCount,
+            total: set.repetitionCount,
+          })}
         </AppText>
         <PillButton
           isIconOnly
           icon="add"
           label={t('paced.confirmation.increase')}
-          disabled={count === set.repetitionCount}
-          onTap={() => changeCount(count + 1)}
+          disabled={confirmedCount === set.repetitionCount}
+          onTap={() => changeCount(confirmedCount + 1)}
         />
       </View>
       <PillButton

@@ -1,19 +1,29 @@
 import {useState} from 'react';
 
+import {useIsTablet} from './useIsTablet';
 import AppText from '../../components/AppText';
 import ProgressRing from '../../components/ProgressRing';
 import {useTheme} from '../../src/theme';
 import {useActiveTimeout} from '../shared/useActiveTimeout';
 
-/** The seconds left of `durationMs` from the active time `startMs`. */
+const INLINE_SIZE_DP = 56;
+const PHONE_SIZE_DP = 64;
+const TABLET_SIZE_DP = 140;
+
+/**
+ * The seconds left of `durationMs` from the active time `startMs`. With
+ * `isInline` it fits beside a line of text.
+ */
 const CountdownRing = ({
   startMs,
   durationMs,
   clock,
-  size,
+  isInline = false,
   tone = 'primary',
 }) => {
   const {tones} = useTheme();
+  const standaloneSize = useIsTablet() ? TABLET_SIZE_DP : PHONE_SIZE_DP;
+  const size = isInline ? INLINE_SIZE_DP : standaloneSize;
   const endMs = startMs + durationMs;
   const getRemainingSec = () => Math.ceil((endMs - clock.getActiveMs()) / 1000);
   const [remainingSec, setRemainingSec] = useState(durationMs / 1000);

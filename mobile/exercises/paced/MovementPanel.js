@@ -67,12 +67,15 @@ const MovementPanel = ({
             startMs={startMs + phaseStartMs}
             durationMs={phaseEndMs - phaseStartMs}
             clock={clock}
-            size={56}
+            isInline
             tone={PHASE_TONES.hold}
           />
         )}
       </Cue>
-      <RepetitionCounter index={repetitionIndex} count={set.repetitionCount} />
+      <RepetitionCounter
+        repetitionIndex={repetitionIndex}
+        repetitionCount={set.repetitionCount}
+      />
     </>
   );
 };

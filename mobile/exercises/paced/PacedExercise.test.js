@@ -1,52 +1,12 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {PHONE_AREA} from 'exercise-core/testing/catalogue';
+import {act, screen} from '@testing-library/react-native';
 
-import {PACED_EXERCISES} from '.';
-import {createActiveClock} from '../../src/therapy/activeClock';
-import {createFakeServices} from '../../testing/fakeServices';
-import {createWrapper} from '../../testing/providers';
+import {renderExercise, tapTile} from '../../testing/exercises';
 
 // The timing of knee-extension at level 1.
 const PREPARATION_SEC = 5;
 const REPETITION_SEC = 6;
 const SET_SEC = 30;
 const REST_SEC = 30;
-
-const renderExercise = async ({
-  exerciseId = 'knee-extension',
-  minutes = 10,
-  ...profile
-} = {}) => {
-  const {Component} = PACED_EXERCISES[exerciseId];
-  const services = createFakeServices();
-  const clock = createActiveClock();
-  clock.setRunning(true);
-  const props = {
-    level: 1,
-    profile: {affectedSide: 'left', aphasiaSupport: false, ...profile},
-    area: PHONE_AREA,
-    durationMs: minutes * 60000,
-    isPaused: false,
-    getActiveMs: clock.getActiveMs,
-    onResult: jest.fn(),
-    onInputExpectedChange: jest.fn(),
-  };
-  await render(<Component {...props} />, {wrapper: createWrapper(services)});
-
-  return {
-    props,
-    services,
-    listSpokenTexts: () =>
-      services.speech.speak.mock.calls.map(([text]) => text),
-    setPaused: isPaused => {
-      clock.setRunning(!isPaused);
-      screen.rerender(<Component {...props} isPaused={isPaused} />);
-    },
-  };
-};
-
-const tapButton = name =>
-  fireEvent(screen.getByRole('button', {name}), 'accessibilityAction');
 
 /** Renders after each second, because each phase sets the timer of the next. */
 const advanceSeconds = async secondCount => {
@@ -59,7 +19,9 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('speaks each cue with aphasia support', async () => {
-  const {listSpokenTexts} = await renderExercise({aphasiaSupport: true});
+  const {listSpokenTexts} = await renderExercise('knee-extension', {
+    aphasiaSupport: true,
+  });
 
   await advanceSeconds(PREPARATION_SEC + REPETITION_SEC - 1);
 
@@ -73,7 +35,9 @@ it('speaks each cue with aphasia support', async () => {
 });
 
 it('stops speaking when paused', async () => {
-  const {services, setPaused} = await renderExercise({aphasiaSupport: true});
+  const {services, setPaused} = await renderExercise('knee-extension', {
+    aphasiaSupport: true,
+  });
 
   setPaused(true);
 
@@ -81,7 +45,7 @@ it('stops speaking when paused', async () => {
 });
 
 it('speaks nothing without aphasia support', async () => {
-  const {listSpokenTexts} = await renderExercise();
+  const {listSpokenTexts} = await renderExercise('knee-extension');
 
   await advanceSeconds(PREPARATION_SEC + REPETITION_SEC);
 
@@ -89,7 +53,7 @@ it('speaks nothing without aphasia support', async () => {
 });
 
 it('plays a haptic for each direction of a repetition', async () => {
-  const {services} = await renderExercise();
+  const {services} = await renderExercise('knee-extension');
   services.haptics.playHit.mockClear();
 
   await advanceSeconds(PREPARATION_SEC + REPETITION_SEC - 1);
@@ -98,7 +62,7 @@ it('plays a haptic for each direction of a repetition', async () => {
 });
 
 it('starts marching with the affected knee', async () => {
-  await renderExercise({exerciseId: 'seated-marching'});
+  await renderExercise('seated-marching');
 
   await advanceSeconds(PREPARATION_SEC);
 
@@ -106,7 +70,7 @@ it('starts marching with the affected knee', async () => {
 });
 
 it('resumes a set where it was paused', async () => {
-  const {setPaused} = await renderExercise();
+  const {setPaused} = await renderExercise('knee-extension');
   await advanceSeconds(PREPARATION_SEC + REPETITION_SEC);
 
   setPaused(true);
@@ -118,7 +82,7 @@ it('resumes a set where it was paused', async () => {
 });
 
 it('expects no touch during a set', async () => {
-  const {props} = await renderExercise();
+  const {props} = await renderExercise('knee-extension');
 
   await advanceSeconds(PREPARATION_SEC);
 
@@ -126,7 +90,7 @@ it('expects no touch during a set', async () => {
 });
 
 it('expects a touch after a set', async () => {
-  const {props} = await renderExercise();
+  const {props} = await renderExercise('knee-extension');
 
   await advanceSeconds(PREPARATION_SEC + SET_SEC);
 
@@ -134,7 +98,7 @@ it('expects a touch after a set', async () => {
 });
 
 it('records no set without a confirmation', async () => {
-  const {props} = await renderExercise();
+  const {props} = await renderExercise('knee-extension');
 
   await advanceSeconds(PREPARATION_SEC + SET_SEC + REST_SEC);
 
@@ -142,30 +106,30 @@ it('records no set without a confirmation', async () => {
 });
 
 it('does not skip the rest on a second tap', async () => {
-  await renderExercise();
+  await renderExercise('knee-extension');
   await advanceSeconds(PREPARATION_SEC + SET_SEC);
 
-  tapButton('That is right');
+  tapTile('That is right');
 
   expect(screen.getByRole('button', {name: 'Next set'})).toBeDisabled();
 });
 
 it('changes the leg after the rest when both sides are affected', async () => {
-  await renderExercise({affectedSide: 'both'});
+  await renderExercise('knee-extension', {affectedSide: 'both'});
   expect(screen.getByText(/right leg/)).toBeOnTheScreen();
   await advanceSeconds(PREPARATION_SEC + SET_SEC);
 
-  tapButton('That is right');
+  tapTile('That is right');
   await advanceSeconds(REST_SEC);
 
   expect(screen.getByText(/left leg/)).toBeOnTheScreen();
 });
 
 it('starts no set that the session would cut short', async () => {
-  await renderExercise({minutes: 1});
+  await renderExercise('knee-extension', {durationMs: 60000});
   await advanceSeconds(PREPARATION_SEC + SET_SEC);
 
-  tapButton('That is right');
+  tapTile('That is right');
 
   expect(screen.getByText(/That was the last set/)).toBeOnTheScreen();
 });

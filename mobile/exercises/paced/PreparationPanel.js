@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import CountdownRing from './CountdownRing';
 import SpokenPrompt from './SpokenPrompt';
-import {useIsTablet} from './useIsTablet';
 import {PREPARATION_DURATION_MS} from './usePacedSets';
 import AppText from '../../components/AppText';
 import {Column} from '../../components/layout';
@@ -14,7 +13,6 @@ import {useActiveTimeout} from '../shared/useActiveTimeout';
 const PreparationPanel = ({step, side, localeKey, clock, narration, onEnd}) => {
   const {t} = useTranslation();
   const {haptics} = useServices();
-  const isTablet = useIsTablet();
   const {set, setIndex, startMs} = step;
 
   useActiveTimeout(
@@ -31,7 +29,6 @@ const PreparationPanel = ({step, side, localeKey, clock, narration, onEnd}) => {
         startMs={startMs}
         durationMs={PREPARATION_DURATION_MS}
         clock={clock}
-        size={isTablet ? 140 : 64}
       />
       <SpokenPrompt
         text={t(`${localeKey}.startPosition`, {context: side})}

@@ -7,21 +7,27 @@ import AppText from '../../components/AppText';
 import {Column, Row} from '../../components/layout';
 import {useThemedStyles} from '../../src/theme';
 
-/** Shows that repetition `index`, from 0, of `count` is under way. */
-const RepetitionCounter = ({index, count}) => {
+/** Shows that `repetitionIndex`, from 0, of `repetitionCount` is in progress. */
+const RepetitionCounter = ({repetitionIndex, repetitionCount}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isTablet = useIsTablet();
   return (
     <Column gap={8}>
       <AppText variant={isTablet ? 'display' : 'title'} align="center">
-        {t('paced.counter', {number: index + 1, total: count})}
+        {t('paced.counter', {
+          number: repetitionIndex + 1,
+          total: repetitionCount,
+        })}
       </AppText>
       <Row aria-hidden gap={3}>
-        {range(count).map(segmentIndex => (
+        {range(repetitionCount).map(segmentIndex => (
           <View
             key={segmentIndex}
-            style={[styles.segment, segmentIndex <= index && styles.reached]}
+            style={[
+              styles.segment,
+              segmentIndex <= repetitionIndex && styles.reached,
+            ]}
           />
         ))}
       </Row>

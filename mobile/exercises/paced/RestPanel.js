@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import CountdownRing from './CountdownRing';
 import SpokenPrompt from './SpokenPrompt';
-import {useIsTablet} from './useIsTablet';
 import {Column} from '../../components/layout';
 import PillButton from '../shared/PillButton';
 import {useActiveTimeout} from '../shared/useActiveTimeout';
@@ -19,7 +18,6 @@ const RestPanel = ({
   onEnd,
 }) => {
   const {t} = useTranslation();
-  const isTablet = useIsTablet();
   const [canSkip, setCanSkip] = useState(false);
 
   useActiveTimeout({...clock, deadlineMs: startMs + MIN_REST_DURATION_MS}, () =>
@@ -34,7 +32,6 @@ const RestPanel = ({
           startMs={startMs}
           durationMs={durationMs}
           clock={clock}
-          size={isTablet ? 140 : 64}
           tone="motor"
         />
         <SpokenPrompt

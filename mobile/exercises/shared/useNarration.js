@@ -4,12 +4,12 @@ import {useServices} from '../../src/context/ServicesContext';
 import {useSpeech} from '../../src/hooks/useSpeech';
 
 /**
- * Returns `speak(text)`. With aphasia support, `text` is spoken whenever it
+ * Returns `speakText(text)`. With aphasia support, `text` is spoken whenever it
  * changes, unless it is null. Such a change, or a pause, stops any speech.
  */
 export const useNarration = (text, {profile, isPaused}) => {
   const {speech} = useServices();
-  const speak = useSpeech();
+  const speakText = useSpeech();
   const {aphasiaSupport} = profile;
 
   useEffect(() => {
@@ -17,12 +17,12 @@ export const useNarration = (text, {profile, isPaused}) => {
       return;
     }
     if (aphasiaSupport) {
-      speak(text);
+      speakText(text);
     }
     return () => {
       speech.stop();
     };
-  }, [text, aphasiaSupport, isPaused, speak, speech]);
+  }, [text, aphasiaSupport, isPaused, speakText, speech]);
 
-  return speak;
+  return speakText;
 };

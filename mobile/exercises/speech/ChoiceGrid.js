@@ -36,19 +36,19 @@ const ChoiceGrid = ({
 
   const renderChoice = (picture, index) => {
     const isMatch = picture === matchedPicture;
-    const isClosed =
+    const isDisabled =
       matchedPicture !== null || chosenPictures.includes(picture);
     return (
       <TapTile
         key={picture}
         testID={`choice-${picture}`}
         label={t('speech.wordPictureMatching.choice', {number: index + 1})}
-        disabled={isPaused || isClosed}
+        disabled={isPaused || isDisabled}
         onTap={() => onChoose(picture)}
         style={[
           styles.tile,
           tileSize,
-          isClosed && (isMatch ? styles.match : styles.faded),
+          isDisabled && (isMatch ? styles.match : styles.faded),
         ]}>
         <PopIn>
           <Picture

@@ -25,7 +25,7 @@ const PictureNaming = props => {
   const cue = rating ? 'wholeWord' : pictureNaming.CUES[cueCount];
   const spokenCue = getSpokenCue(t, {word, cue});
   const instruction = t(getFeedbackKey(trial) ?? 'speech.pictureNaming.prompt');
-  const speak = useNarration(
+  const speakText = useNarration(
     isPremature ? `${instruction}. ${spokenCue}` : spokenCue,
     props,
   );
@@ -35,7 +35,7 @@ const PictureNaming = props => {
 
   const speakCue = () => {
     props.onInput();
-    speak(spokenCue);
+    speakText(spokenCue);
   };
 
   return (

@@ -28,12 +28,12 @@ const ReadAloud = props => {
   );
   const {text} = trial.item;
   const instruction = t(getFeedbackKey(trial) ?? 'speech.readAloud.prompt');
-  const speak = useNarration(trial.rating ? null : instruction, props);
+  const speakText = useNarration(trial.rating ? null : instruction, props);
   const fontSizes = isWide ? TABLET_FONT_SIZES : PHONE_FONT_SIZES;
 
   const speakPrompt = () => {
     updateTrial({cueCount: 1});
-    speak(text);
+    speakText(text);
   };
 
   return (

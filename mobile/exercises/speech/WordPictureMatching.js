@@ -47,11 +47,11 @@ const WordPictureMatching = props => {
   const [trial, store] = useGameState(createTrial);
   const {word} = trial;
   const isMatched = trial.endsAtMs !== null;
-  const speak = useNarration(word.text, props);
+  const speakText = useNarration(word.text, props);
 
   const speakWord = () => {
     onInput();
-    speak(word.text);
+    speakText(word.text);
   };
 
   const choosePicture = picture => {

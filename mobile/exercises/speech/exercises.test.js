@@ -1,53 +1,23 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {createDeck, createRandom} from 'exercise-core';
-import {PHONE_AREA} from 'exercise-core/testing/catalogue';
+import {screen} from '@testing-library/react-native';
+import {
+  createDeck,
+  createRandom,
+  pictureNaming,
+  readAloud,
+  wordPictureMatching,
+} from 'exercise-core';
 
-import {SPEECH_EXERCISES} from '.';
-import {createFakeServices} from '../../testing/fakeServices';
+import {renderExercise, tapTile} from '../../testing/exercises';
 import {SEED, advanceTime} from '../../testing/games';
-import {createWrapper} from '../../testing/providers';
 
-const getActiveMs = () => Date.now();
-
-/** Renders an exercise at level 1. `items` are the first two that it draws. */
-const renderExercise = async (exerciseId, {aphasiaSupport = false} = {}) => {
-  const {rules, Component} = SPEECH_EXERCISES[exerciseId];
-  const services = createFakeServices();
-  let tally = rules.createTally();
-  const props = {
-    level: 1,
-    profile: {aphasiaSupport},
-    area: PHONE_AREA,
-    random: createRandom(SEED),
-    roundIndex: 0,
-    isPaused: false,
-    getActiveMs,
-    onResult: result => {
-      tally = rules.recordResult(tally, result);
-    },
-    onInput: jest.fn(),
-    onRestPoint: jest.fn(),
-  };
-  await render(<Component {...props} />, {wrapper: createWrapper(services)});
+/** Returns the first two items that an exercise from renderExercise draws. */
+const listFirstItems = rules => {
   const deck = createDeck({
     pool: rules.getPool({language: 'en', level: 1}),
     random: createRandom(SEED),
   });
-
-  return {
-    items: [deck.drawItem(), deck.drawItem()],
-    speech: services.speech,
-    listSpokenTexts: () =>
-      services.speech.speak.mock.calls.map(([text]) => text),
-    getMetrics: () => rules.computeMetrics(tally),
-    pauseExercise: () => screen.rerender(<Component {...props} isPaused />),
-    remountExercise: () =>
-      screen.rerender(<Component key="rotated" {...props} />),
-  };
+  return [deck.drawItem(), deck.drawItem()];
 };
-
-const tapButton = name =>
-  fireEvent(screen.getByRole('button', {name}), 'accessibilityAction');
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -58,7 +28,7 @@ describe.each(['read-aloud', 'picture-naming'])('%s', exerciseId => {
 
     for (let tapCount = 0; tapCount < 10; tapCount += 1) {
       await advanceTime(700);
-      await tapButton('Said it');
+      await tapTile('Said it');
     }
 
     expect(getMetrics()).toEqual({score: 0, repetitionCount: 0});
@@ -67,7 +37,7 @@ describe.each(['read-aloud', 'picture-naming'])('%s', exerciseId => {
   it('asks the patient to speak after a premature rating', async () => {
     await renderExercise(exerciseId);
 
-    await tapButton('Said it');
+    await tapTile('Said it');
 
     expect(screen.getByText('Say it first')).toBeOnTheScreen();
   });
@@ -76,8 +46,8 @@ describe.each(['read-aloud', 'picture-naming'])('%s', exerciseId => {
     const {getMetrics} = await renderExercise(exerciseId);
     await advanceTime(3000);
 
-    await tapButton('Said it');
-    await tapButton('Not yet');
+    await tapTile('Said it');
+    await tapTile('Not yet');
 
     expect(getMetrics()).toMatchObject({score: 100, repetitionCount: 1});
   });
@@ -89,12 +59,12 @@ describe.each(['read-aloud', 'picture-naming'])('%s', exerciseId => {
   });
 
   it('stops speaking at a pause', async () => {
-    const {speech, pauseExercise} = await renderExercise(exerciseId);
-    await tapButton('Listen');
+    const {services, setPaused} = await renderExercise(exerciseId);
+    await tapTile('Listen');
 
-    await pauseExercise();
+    setPaused(true);
 
-    expect(speech.stop).toHaveBeenCalledTimes(1);
+    expect(services.speech.stop).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -108,14 +78,12 @@ describe('with aphasia support', () => {
   });
 
   it('speaks each naming cue, and the word only as the last', async () => {
-    const {items, listSpokenTexts} = await renderExercise(
-      'picture-naming',
-      profile,
-    );
+    const items = listFirstItems(pictureNaming);
+    const {listSpokenTexts} = await renderExercise('picture-naming', profile);
 
-    await tapButton('Hint');
-    await tapButton('Hint');
-    await tapButton('Hint');
+    await tapTile('Hint');
+    await tapTile('Hint');
+    await tapTile('Hint');
 
     expect(listSpokenTexts()).toEqual([
       'Say what you see',
@@ -126,19 +94,18 @@ describe('with aphasia support', () => {
   });
 
   it('speaks the name of a picture after its rating', async () => {
-    const {items, listSpokenTexts} = await renderExercise(
-      'picture-naming',
-      profile,
-    );
+    const items = listFirstItems(pictureNaming);
+    const {listSpokenTexts} = await renderExercise('picture-naming', profile);
     await advanceTime(3000);
 
-    await tapButton('Not yet');
+    await tapTile('Not yet');
 
     expect(listSpokenTexts().at(-1)).toBe(items[0].text);
   });
 
   it('speaks the word to match', async () => {
-    const {items, listSpokenTexts} = await renderExercise(
+    const items = listFirstItems(wordPictureMatching);
+    const {listSpokenTexts} = await renderExercise(
       'word-picture-matching',
       profile,
     );
@@ -148,11 +115,11 @@ describe('with aphasia support', () => {
 });
 
 it('continues with the same deck after a rotation', async () => {
-  const {items, listSpokenTexts, remountExercise} =
-    await renderExercise('read-aloud');
+  const items = listFirstItems(readAloud);
+  const {listSpokenTexts, remountExercise} = await renderExercise('read-aloud');
 
   await remountExercise();
-  await tapButton('Listen');
+  await tapTile('Listen');
 
   expect(listSpokenTexts()).toEqual([items[1].text]);
 });

@@ -14,12 +14,12 @@ import TapTile from '../../shared/TapTile';
 
 const FLIP_DURATION_MS = 240;
 
-/** `openness` runs from -1, turned away, to 1, facing the patient. */
-const getSideStyle = openness => {
+/** `flipProgress` runs from -1, turned away, to 1, facing the patient. */
+const getSideStyle = flipProgress => {
   'worklet';
   return {
-    opacity: openness > 0 ? 1 : 0,
-    transform: [{scaleX: Math.abs(openness)}],
+    opacity: flipProgress > 0 ? 1 : 0,
+    transform: [{scaleX: Math.abs(flipProgress)}],
   };
 };
 
@@ -35,11 +35,15 @@ const MemoryCard = ({
 }) => {
   const {t} = useTranslation();
   const {colors, tones, radii} = useTheme();
-  const openness = useDerivedValue(() =>
+  const flipProgress = useDerivedValue(() =>
     withTiming(isFaceUp ? 1 : -1, {duration: FLIP_DURATION_MS}),
   );
-  const faceFlipStyle = useAnimatedStyle(() => getSideStyle(openness.value));
-  const backFlipStyle = useAnimatedStyle(() => getSideStyle(-openness.value));
+  const faceFlipStyle = useAnimatedStyle(() =>
+    getSideStyle(flipProgress.value),
+  );
+  const backFlipStyle = useAnimatedStyle(() =>
+    getSideStyle(-flipProgress.value),
+  );
 
   const {solid} = tones[back.tone];
   const borderRadius = Math.min(radii.card, size.width / 6);

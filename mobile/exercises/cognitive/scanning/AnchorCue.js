@@ -32,7 +32,7 @@ const AnchorCue = ({side}) => {
       accessible
       role="img"
       aria-label={t(`cognitive.visualScanning.anchor.${side}`)}
-      style={[styles.lane, styles[side]]}>
+      style={[styles.track, styles[side]]}>
       <Animated.View style={[styles.line, lineStyle]} />
       <View style={styles.arrow}>
         <Icon
@@ -47,7 +47,7 @@ const AnchorCue = ({side}) => {
 
 const createStyles = ({colors, tones, radii}) =>
   StyleSheet.create({
-    lane: {alignItems: 'center', paddingHorizontal: 8, paddingVertical: 2},
+    track: {alignItems: 'center', paddingHorizontal: 8, paddingVertical: 2},
     left: {flexDirection: 'row-reverse'},
     right: {flexDirection: 'row'},
     line: {

@@ -5,7 +5,7 @@ import {useActiveTimeout} from '../../shared/useActiveTimeout';
 import {useGameState} from '../../shared/useGameState';
 import {usePauseEffect} from '../../shared/usePauseEffect';
 
-const LEAD_IN_MS = 1200;
+const START_DELAY_MS = 1200;
 const FEEDBACK_DURATIONS_MS = {correct: 1200, wrong: 3000};
 
 /**
@@ -31,7 +31,7 @@ export const useSequenceRecall = ({
     phase: 'watch',
     shownCount: 0,
     litIndex: null,
-    deadlineMs: getActiveMs() + LEAD_IN_MS,
+    deadlineMs: getActiveMs() + START_DELAY_MS,
   });
   const [trial, store] = useGameState(() => createTrial(0));
 
@@ -66,12 +66,12 @@ export const useSequenceRecall = ({
     {deadlineMs: trial.deadlineMs, isPaused, getActiveMs},
     advanceTrial,
   );
-  // Nobody is expected to remember a sequence across a pause.
+  // A pause starts a new sequence, so that its duration cannot lower the score.
   usePauseEffect(isPaused, startTrial);
 
   const selectTile = index => {
     const current = store.getState();
-    // No tile is lit twice, so a second tap on one is a tremor and not an answer.
+    // No tile is lit twice, so a repeat of the last `index` is a tremor and not an answer.
     if (current.phase !== 'recall' || current.answer.at(-1) === index) {
       return;
     }

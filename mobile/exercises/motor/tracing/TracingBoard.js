@@ -23,7 +23,7 @@ const TracingBoard = ({scene, ...exerciseProps}) => {
       transform: [{translateX: x}, {translateY: y}],
     };
   });
-  // Tells the start of the path from its end, which has the same size.
+  // Distinguishes the start of the path from its end, which has the same size.
   const glowStyle = {boxShadow: `0 0 12px 6px ${colors.accent}`};
 
   return (
