@@ -1,7 +1,8 @@
 /** Runs a game on a stopped clock, so that its timeouts ignore the machine's speed. */
 import {expect} from '@playwright/test';
 
-import {listSessions, publishPlan} from '../support/api.mjs';
+import {waitForSavedMetrics} from './exerciseSession.mjs';
+import {publishPlan} from '../support/api.mjs';
 import {signInPatient, tapButton} from '../support/app.mjs';
 import {rateSession, skipCountdown, stopExercise} from '../support/player.mjs';
 
@@ -33,7 +34,5 @@ export const saveGame = async ({page, therapist, patient}) => {
   await stopExercise(page);
   await page.clock.resume();
   await rateSession(page);
-  await expect.poll(() => listSessions(therapist, patient)).toHaveLength(1);
-  const [session] = await listSessions(therapist, patient);
-  return session.metrics;
+  return waitForSavedMetrics(therapist, patient);
 };

@@ -11,6 +11,17 @@ import {expect, test} from '../support/fixtures.mjs';
 
 const NEXT_TRIAL_DELAY_MS = 1000;
 
+/** Starts reach-and-drag, rests a palm on the object, and returns the free finger. */
+const startReachWithPalmOnObject = async game => {
+  const {page} = game;
+  await startGame(game, {exerciseId: 'reach-and-drag', level: 6});
+  await advanceClockUntil(page, getHandle(page));
+  const {finger, palm} = await createTouchscreen(page);
+  const {x, y} = await getCenter(getHandle(page));
+  await palm.press({x: x + 10, y});
+  return finger;
+};
+
 test('target tapping counts hits while a palm rests on the screen', async ({
   page,
   therapist,
@@ -59,22 +70,16 @@ test('reach and place saves the metrics of straight drags', async ({
   });
 });
 
-test('a finger takes the object from under a resting palm, and a dropped object stays', async ({
+test('a dropped object keeps its position while a palm rests on the screen', async ({
   page,
   therapist,
   patient,
 }) => {
-  await startGame(
-    {page, therapist, patient},
-    {exerciseId: 'reach-and-drag', level: 6},
-  );
-  await advanceClockUntil(page, getHandle(page));
-  const {finger, palm} = await createTouchscreen(page);
+  const finger = await startReachWithPalmOnObject({page, therapist, patient});
   const start = await getCenter(getHandle(page));
   const end = await getCenter(getTarget(page));
   const middle = {x: (start.x + end.x) / 2, y: (start.y + end.y) / 2};
 
-  await palm.press({x: start.x + 10, y: start.y});
   await slideHandleTo(page, finger, middle);
   await finger.stopAndLift();
   await page.clock.runFor(1000);
@@ -83,7 +88,17 @@ test('a finger takes the object from under a resting palm, and a dropped object 
     x: expect.closeTo(middle.x, -1),
     y: expect.closeTo(middle.y, -1),
   });
+});
+
+test('a finger places the object that a palm rests on', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  const finger = await startReachWithPalmOnObject({page, therapist, patient});
+
   await placeObject(page, finger);
+
   await expect(page.getByLabel('Things placed: 1')).toBeVisible();
 });
 

@@ -1,18 +1,12 @@
-import {listSessions, publishPlan} from '../support/api.mjs';
-import {getButton, signInPatient, tapButton} from '../support/app.mjs';
+import {openExercise, waitForSavedMetrics} from './exerciseSession.mjs';
+import {getButton, tapButton} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
-import {rateSession, startExercise, stopExercise} from '../support/player.mjs';
+import {rateSession, stopExercise} from '../support/player.mjs';
 
 const PREPARATION_DURATION_MS = 5000;
 const MAX_LEVEL_1_SET_DURATION_MS = 36000;
 const MIN_REST_DURATION_MS = 3000;
 const TREMOR_INTERVAL_MS = 350;
-
-const openExercise = async ({page, therapist, patient}, exerciseId) => {
-  await publishPlan(therapist, patient, [{exerciseId, level: 1}]);
-  await signInPatient(page, patient);
-  await startExercise(page);
-};
 
 /** Taps late enough that the tap does not count as a tremor's repeat. */
 const tapTile = async (page, name) => {
@@ -32,12 +26,11 @@ const followFirstSet = async page => {
   await expect(getButton(page, 'That is right')).toBeVisible();
 };
 
-const expectSavedMetrics = async ({page, therapist, patient}, expected) => {
+/** Ends and rates the session, and returns the metrics that reach the server. */
+const saveSession = async ({page, therapist, patient}) => {
   await stopExercise(page);
   await rateSession(page);
-  await expect
-    .poll(async () => (await listSessions(therapist, patient))[0]?.metrics)
-    .toEqual(expected);
+  return waitForSavedMetrics(therapist, patient);
 };
 
 for (const [exerciseId, repetitionCount] of [
@@ -54,10 +47,11 @@ for (const [exerciseId, repetitionCount] of [
     await followFirstSet(page);
     await tapTile(page, 'That is right');
 
-    await expectSavedMetrics(
-      {page, therapist, patient},
-      {score: 100, repetitionCount, completedSetCount: 1},
-    );
+    expect(await saveSession({page, therapist, patient})).toEqual({
+      score: 100,
+      repetitionCount,
+      completedSetCount: 1,
+    });
   });
 }
 
@@ -73,10 +67,11 @@ test('table-slides saves the corrected repetitions', async ({
   await expect(page.getByText('4 of 5')).toBeVisible();
   await tapTile(page, 'That is right');
 
-  await expectSavedMetrics(
-    {page, therapist, patient},
-    {score: 80, repetitionCount: 4, completedSetCount: 0},
-  );
+  expect(await saveSession({page, therapist, patient})).toEqual({
+    score: 80,
+    repetitionCount: 4,
+    completedSetCount: 0,
+  });
 });
 
 test('knee-extension keeps its score when stopped within a set', async ({
@@ -94,10 +89,11 @@ test('knee-extension keeps its score when stopped within a set', async ({
   await startSet(page, 2);
   await page.clock.fastForward(10000);
 
-  await expectSavedMetrics(
-    {page, therapist, patient},
-    {score: 100, repetitionCount: 5, completedSetCount: 1},
-  );
+  expect(await saveSession({page, therapist, patient})).toEqual({
+    score: 100,
+    repetitionCount: 5,
+    completedSetCount: 1,
+  });
 });
 
 test('sit-to-stand starts once every safety question is answered with yes', async ({
@@ -117,10 +113,11 @@ test('sit-to-stand starts once every safety question is answered with yes', asyn
   await followFirstSet(page);
   await tapTile(page, 'That is right');
 
-  await expectSavedMetrics(
-    {page, therapist, patient},
-    {score: 100, repetitionCount: 3, completedSetCount: 1},
-  );
+  expect(await saveSession({page, therapist, patient})).toEqual({
+    score: 100,
+    repetitionCount: 3,
+    completedSetCount: 1,
+  });
 });
 
 test('a rotation keeps the set that awaits confirmation', async ({

@@ -1,19 +1,13 @@
 import {pictureNaming, wordPictureMatching} from 'exercise-core';
 
-import {listSessions, publishPlan} from '../support/api.mjs';
-import {getButton, signInPatient} from '../support/app.mjs';
+import {openExercise, waitForSavedMetrics} from './exerciseSession.mjs';
+import {getButton} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
-import {finishExercise, startExercise} from '../support/player.mjs';
+import {finishExercise} from '../support/player.mjs';
 
 const POOL_OPTIONS = {language: 'en', level: 1};
 // Longer than the tremor filter and than speaking a word of level 1.
 const RESPONSE_MS = 2000;
-
-const openExercise = async ({page, therapist, patient}, exerciseId) => {
-  await publishPlan(therapist, patient, [{exerciseId, level: 1}]);
-  await signInPatient(page, patient);
-  await startExercise(page);
-};
 
 const tapAfterResponseTime = async (page, locator) => {
   await expect(locator).toBeEnabled();
@@ -28,11 +22,6 @@ const findShownWord = async (page, rules) => {
   return rules.getPool(POOL_OPTIONS).find(word => word.text === text);
 };
 
-const expectSavedMetrics = (therapist, patient, metrics) =>
-  expect
-    .poll(async () => (await listSessions(therapist, patient))[0]?.metrics)
-    .toEqual(metrics);
-
 test('read-aloud saves the self-score and the prompts listened to', async ({
   page,
   therapist,
@@ -46,7 +35,7 @@ test('read-aloud saves the self-score and the prompts listened to', async ({
   await tapAfterResponseTime(page, getButton(page, 'Said it'));
   await finishExercise(page);
 
-  await expectSavedMetrics(therapist, patient, {
+  expect(await waitForSavedMetrics(therapist, patient)).toEqual({
     score: 60,
     repetitionCount: 2,
     selfScorePercent: 75,
@@ -54,7 +43,7 @@ test('read-aloud saves the self-score and the prompts listened to', async ({
   });
 });
 
-test('picture naming gives its cues in order and saves their count', async ({
+test('picture naming gives its cues in order', async ({
   page,
   therapist,
   patient,
@@ -68,12 +57,24 @@ test('picture naming gives its cues in order and saves their count', async ({
   await expect(getShownText(page)).toHaveText(/^[a-z]+$/);
   const word = await findShownWord(page, pictureNaming);
   await expect(page.getByText(word.meaning)).toBeVisible();
+});
+
+test('picture naming saves the mean cue count', async ({
+  page,
+  therapist,
+  patient,
+}) => {
+  await openExercise({page, therapist, patient}, 'picture-naming');
+
+  await tapAfterResponseTime(page, getButton(page, 'Hint'));
+  await tapAfterResponseTime(page, getButton(page, 'Hint'));
+  await tapAfterResponseTime(page, getButton(page, 'Hint'));
   await tapAfterResponseTime(page, getButton(page, 'Said it'));
   await expect(page.getByLabel('Pictures practised: 1')).toBeVisible();
   await tapAfterResponseTime(page, getButton(page, 'Said it'));
   await finishExercise(page);
 
-  await expectSavedMetrics(therapist, patient, {
+  expect(await waitForSavedMetrics(therapist, patient)).toEqual({
     score: 60,
     repetitionCount: 2,
     uncuedNamingPercent: 50,
@@ -103,7 +104,7 @@ test('word-picture matching scores only the first choice for a word', async ({
   await tapAfterResponseTime(page, page.getByTestId(`choice-${picture}`));
   await finishExercise(page);
 
-  await expectSavedMetrics(therapist, patient, {
+  expect(await waitForSavedMetrics(therapist, patient)).toEqual({
     score: 50,
     repetitionCount: 2,
     accuracyPercent: 50,

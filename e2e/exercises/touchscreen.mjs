@@ -1,7 +1,7 @@
 import {setTimeout} from 'node:timers/promises';
 
-// Chromium takes a moving finger's lift for a fling, and swallows the next tap to stop it.
-const STANDSTILL_MS = 120;
+// Chromium treats a moving finger's lift as a fling, and consumes the next tap to stop it.
+const LIFT_DELAY_MS = 120;
 
 export const getCenter = async locator => {
   const {x, y, width, height} = await locator.boundingBox();
@@ -25,7 +25,7 @@ export const createTouchscreen = async page => {
     const move = point => dispatchEvent('touchMove', point);
     const lift = () => dispatchEvent('touchEnd', position);
     const stopAndLift = async () => {
-      await setTimeout(STANDSTILL_MS);
+      await setTimeout(LIFT_DELAY_MS);
       await lift();
     };
     const tap = async locator => {
