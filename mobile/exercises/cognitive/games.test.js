@@ -1,11 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {memoryCards, visualScanning} from 'exercise-core';
 
-import {advanceTime, renderGame} from '../../testing/games';
+import {
+  BOARD_AREA,
+  advanceTime,
+  createTouch,
+  renderGame,
+} from '../../testing/games';
 
 jest.useFakeTimers();
 
-const tapTile = name =>
+const tapFirstTile = name =>
   fireEvent(screen.getAllByRole('button', {name})[0], 'accessibilityAction');
 
 const listFaceUpLabels = () =>
@@ -19,8 +24,8 @@ it('turns a mismatch of memory cards face down again', async () => {
   const [otherCard] = otherLabels.find(([, face]) => face !== firstFace);
   await advanceTime(memoryCards.getLevelParameters(1).previewMs);
 
-  tapTile(firstCard);
-  tapTile(otherCard);
+  tapFirstTile(firstCard);
+  tapFirstTile(otherCard);
   expect(listFaceUpLabels()).toHaveLength(2);
   await advanceTime(2000);
 
@@ -41,8 +46,8 @@ it('ends a scanning board when the search times out', async () => {
 it('starts a new scanning board when every target is found', async () => {
   renderGame('visual-scanning', 1);
 
-  tapTile('Picture to tap');
-  tapTile('Picture to tap');
+  tapFirstTile('Picture to tap');
+  tapFirstTile('Picture to tap');
   await advanceTime(1000);
 
   expect(screen.getAllByRole('button', {name: 'Picture to tap'})).toHaveLength(
@@ -68,4 +73,15 @@ it('records no omission while go-no-go is paused', async () => {
   await advanceTime(20000);
 
   expect(game.getMetrics()).toEqual({score: 0, repetitionCount: 0});
+});
+
+it('reports a tap in go-no-go as input', async () => {
+  const game = renderGame('go-no-go', 1);
+
+  await createTouch(0).press({
+    x: BOARD_AREA.width / 2,
+    y: BOARD_AREA.height / 2,
+  });
+
+  expect(game.onInput).toHaveBeenCalledTimes(1);
 });

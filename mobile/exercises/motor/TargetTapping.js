@@ -27,6 +27,7 @@ const TargetTapping = ({
   roundIndex,
   isPaused,
   getActiveMs,
+  onInput,
   onResult,
   onRestPoint,
 }) => {
@@ -52,6 +53,7 @@ const TargetTapping = ({
   };
 
   const recordTouch = point => {
+    onInput();
     const trial = store.getState();
     const touch = {...point, elapsedMs: getActiveMs() - trial.shownAtMs};
     const touchedTrial = {...trial, touches: [...trial.touches, touch]};

@@ -11,6 +11,7 @@ export const useGoNoGo = ({
   random,
   isPaused,
   getActiveMs,
+  onInput,
   onResult,
   onRestPoint,
 }) => {
@@ -63,6 +64,7 @@ export const useGoNoGo = ({
   });
 
   const recordTap = () => {
+    onInput();
     const {trials, shownAtMs} = store.getState();
     if (shownAtMs === null) {
       return;
