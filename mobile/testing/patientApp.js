@@ -79,3 +79,22 @@ export const startMockExercise = async () => {
   await advanceTime(2000);
   return component;
 };
+
+/** Plays today's exercise for 35 s and stops it, which opens the ratings. */
+export const playUntilRatings = async () => {
+  await startMockExercise();
+  await advanceTime(35000);
+  await pressButton('Pause');
+  await pressButton('Stop for now');
+};
+
+export const answerRating = async answerLabel => {
+  await pressControl('radio', answerLabel);
+  await pressButton('Next');
+};
+
+export const rateSession = async () => {
+  await answerRating('2 Easy');
+  await answerRating('0 No pain');
+  await pressButton('Skip');
+};

@@ -31,7 +31,7 @@ export const loadAccount = async ({services, deviceId, preferences}) => {
   const updateState = changes => setState({...getState(), ...changes});
   let pendingRevocation = null;
 
-  const applyRefusal = async (userId, code) => {
+  const applySignOutCode = async (userId, code) => {
     if (code === 'account_deleted') {
       await eraseAccountData(services.storage, userId);
     }
@@ -52,7 +52,7 @@ export const loadAccount = async ({services, deviceId, preferences}) => {
     connection.close();
     updateState({user: null, connection: null, isLocked: false, signOutCode});
     await removeSignInData(services, user);
-    await applyRefusal(user.id, signOutCode);
+    await applySignOutCode(user.id, signOutCode);
   };
 
   const storeCredentials = () => {
@@ -83,7 +83,7 @@ export const loadAccount = async ({services, deviceId, preferences}) => {
       client: publicApi,
       credentials,
       onRefresh: storeCredentials,
-      onRefusal: disconnect,
+      onUnauthorized: disconnect,
     });
     updateState({
       user: credentials.user,
@@ -142,7 +142,7 @@ export const loadAccount = async ({services, deviceId, preferences}) => {
     try {
       await signIn(await authApi.signInWithPin(publicApi, fields), pin);
     } catch (error) {
-      await applyRefusal(user.id, error.code);
+      await applySignOutCode(user.id, error.code);
       throw error;
     }
   };

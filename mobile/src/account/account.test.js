@@ -1,10 +1,10 @@
 import {loadDevice} from './device';
 import {
-  buildRefusal,
+  buildErrorResponse,
   createFakeHttpOptions,
-  createFakeServices,
-  createFakeStorage,
-} from '../../testing/fakeServices';
+} from '../../testing/fakeHttp';
+import {createFakeServices} from '../../testing/fakeServices';
+import {createFakeStorage} from '../../testing/fakeStorage';
 import {openAccountStore} from '../storage/stores';
 
 jest.useFakeTimers();
@@ -131,11 +131,11 @@ it('unlocks offline after a sign-in by PIN', async () => {
 });
 
 describe('while the revocation gets no response', () => {
-  const holdRequest = () => new Promise(() => {});
+  const leaveRequestPending = () => new Promise(() => {});
 
   it('signs out at once', async () => {
     const {account, services} = await signInPatient({
-      'POST /auth/logout': holdRequest,
+      'POST /auth/logout': leaveRequestPending,
     });
 
     await account.signOut();
@@ -146,7 +146,7 @@ describe('while the revocation gets no response', () => {
   it('requests no tokens that it would revoke', async () => {
     const handlePin = jest.fn(grantCredentials);
     const {account} = await signInPatient({
-      'POST /auth/logout': holdRequest,
+      'POST /auth/logout': leaveRequestPending,
       'POST /auth/pin': handlePin,
     });
     await account.signOut();
@@ -161,7 +161,7 @@ describe('while the revocation gets no response', () => {
 it('revokes the tokens even if the access token has expired', async () => {
   const handleLogout = jest
     .fn(() => [204, ''])
-    .mockReturnValueOnce(buildRefusal(401, 'token_expired'));
+    .mockReturnValueOnce(buildErrorResponse(401, 'token_expired'));
   const {account} = await signInPatient({
     'POST /auth/logout': handleLogout,
     'POST /auth/refresh': grantCredentials,
@@ -174,10 +174,10 @@ it('revokes the tokens even if the access token has expired', async () => {
 });
 
 it('erases the data of a deleted account', async () => {
-  const refuseRequest = () => buildRefusal(401, 'account_deleted');
+  const rejectRequest = () => buildErrorResponse(401, 'account_deleted');
   const {account, services, openStore} = await signInPatient({
-    'GET /me': refuseRequest,
-    'POST /auth/refresh': refuseRequest,
+    'GET /me': rejectRequest,
+    'POST /auth/refresh': rejectRequest,
   });
   await openStore('uploads').writeValue('name', 'value');
 

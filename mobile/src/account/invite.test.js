@@ -1,5 +1,6 @@
 import {loadDevice} from './device';
-import {buildRefusal, createFakeServices} from '../../testing/fakeServices';
+import {buildErrorResponse} from '../../testing/fakeHttp';
+import {createFakeServices} from '../../testing/fakeServices';
 
 jest.useFakeTimers();
 
@@ -20,7 +21,7 @@ const createServices = () => {
       secretsByCode[code] ??= deviceSecret;
       return secretsByCode[code] === deviceSecret
         ? [200, {accessToken: 'access', user: {id: code, role: 'patient'}}]
-        : buildRefusal(400, 'invalid_code');
+        : buildErrorResponse(400, 'invalid_code');
     },
   });
 };

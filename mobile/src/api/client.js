@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import {ApiError, convertHttpError} from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 // axios's own timeout behaves differently on Android and iOS; an abort does not.
 const startDeadline = config => {

@@ -5,7 +5,12 @@ import {ApiError} from './errors';
  * Opens the API for one sign-in. Its `api` never carries another account's
  * token, and fails every request once it is closed.
  */
-export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
+export const openConnection = ({
+  client,
+  credentials,
+  onRefresh,
+  onUnauthorized,
+}) => {
   let tokens = credentials;
   let pendingRefresh = null;
   let isClosed = false;
@@ -22,9 +27,9 @@ export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
     return value;
   };
 
-  const reportRefusal = async error => {
+  const reportUnauthorized = async error => {
     if (error.status === 401 && !isClosed) {
-      await onRefusal?.(error.code);
+      await onUnauthorized?.(error.code);
     }
     throw error;
   };
@@ -33,12 +38,12 @@ export const openConnection = ({client, credentials, onRefresh, onRefusal}) => {
   const reportRetryFailure = error =>
     error.code === 'token_expired'
       ? Promise.reject(error)
-      : reportRefusal(error);
+      : reportUnauthorized(error);
 
   const requestNewTokens = async () => {
     tokens = await refreshCredentials(client, tokens.refreshToken).then(
       requireOpen,
-      reportRefusal,
+      reportUnauthorized,
     );
     await onRefresh?.(tokens);
   };

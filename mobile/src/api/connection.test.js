@@ -1,16 +1,19 @@
 import {createClient} from './client';
 import {openConnection} from './connection';
-import {buildRefusal, createFakeHttpOptions} from '../../testing/fakeServices';
+import {
+  buildErrorResponse,
+  createFakeHttpOptions,
+} from '../../testing/fakeHttp';
 
 const grantRefresh = () => [200, {accessToken: 'new', refreshToken: 'refresh'}];
 
 const requireNewToken = ({headers}) =>
   headers.Authorization === 'Bearer new'
     ? [200, {id: 'user-1'}]
-    : buildRefusal(401, 'invalid_token');
+    : buildErrorResponse(401, 'invalid_token');
 
 const openWithExpiredToken = routes => {
-  const onRefusal = jest.fn();
+  const onUnauthorized = jest.fn();
   const httpOptions = createFakeHttpOptions({
     'GET /me': requireNewToken,
     ...routes,
@@ -19,9 +22,9 @@ const openWithExpiredToken = routes => {
     client: createClient({httpOptions, deviceId: 'device-1'}),
     credentials: {accessToken: 'expired', refreshToken: 'refresh'},
     onRefresh: jest.fn(),
-    onRefusal,
+    onUnauthorized,
   });
-  return {...connection, onRefusal};
+  return {...connection, onUnauthorized};
 };
 
 it('repeats a request after refreshing the tokens', async () => {
@@ -39,51 +42,51 @@ it('shares one refresh between concurrent requests', async () => {
   expect(handleRefresh).toHaveBeenCalledTimes(1);
 });
 
-it('reports a refused refresh', async () => {
-  const {api, onRefusal} = openWithExpiredToken({
-    'POST /auth/refresh': () => buildRefusal(401, 'account_inactive'),
+it('reports a 401 from the refresh', async () => {
+  const {api, onUnauthorized} = openWithExpiredToken({
+    'POST /auth/refresh': () => buildErrorResponse(401, 'account_inactive'),
   });
 
   await expect(api.get('/me')).rejects.toThrow();
 
-  expect(onRefusal).toHaveBeenCalledWith('account_inactive');
+  expect(onUnauthorized).toHaveBeenCalledWith('account_inactive');
 });
 
 it('reports a second 401', async () => {
-  const {api, onRefusal} = openWithExpiredToken({
+  const {api, onUnauthorized} = openWithExpiredToken({
     'POST /auth/refresh': grantRefresh,
-    'GET /me': () => buildRefusal(401, 'invalid_token'),
+    'GET /me': () => buildErrorResponse(401, 'invalid_token'),
   });
 
   await expect(api.get('/me')).rejects.toThrow();
 
-  expect(onRefusal).toHaveBeenCalledWith('invalid_token');
+  expect(onUnauthorized).toHaveBeenCalledWith('invalid_token');
 });
 
 it('keeps the sign-in when the new token expires before the retry', async () => {
-  const {api, onRefusal} = openWithExpiredToken({
+  const {api, onUnauthorized} = openWithExpiredToken({
     'POST /auth/refresh': grantRefresh,
-    'GET /me': () => buildRefusal(401, 'token_expired'),
+    'GET /me': () => buildErrorResponse(401, 'token_expired'),
   });
 
   await expect(api.get('/me')).rejects.toMatchObject({isPermanent: false});
 
-  expect(onRefusal).not.toHaveBeenCalled();
+  expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
 it.each([
   ['no response', undefined],
-  ['a 500', () => buildRefusal(500, 'server_error')],
+  ['a 500', () => buildErrorResponse(500, 'server_error')],
   ['an HTML 200', () => [200, '<html>Hotel Wi-Fi</html>']],
   ['an HTML 401', () => [401, '<html>Proxy login</html>']],
 ])('keeps the sign-in when the refresh gets %s', async (_, handleRefresh) => {
-  const {api, onRefusal} = openWithExpiredToken({
+  const {api, onUnauthorized} = openWithExpiredToken({
     'POST /auth/refresh': handleRefresh,
   });
 
   await expect(api.get('/me')).rejects.toMatchObject({isPermanent: false});
 
-  expect(onRefusal).not.toHaveBeenCalled();
+  expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
 it('sends nothing once it is closed', async () => {

@@ -1,4 +1,4 @@
-/** A failure that the app words from its `code`. */
+/** An error whose `code` selects the message that the app shows. */
 export class ApiError extends Error {
   /** @param {import('./schema').components['schemas']['Error'] & {status?: number}} fields */
   constructor({code, detail, status, fieldErrors, retryAfter}) {
@@ -10,7 +10,7 @@ export class ApiError extends Error {
     this.retryAfter = retryAfter;
   }
 
-  /** Whether the server judged the request itself, so a retry cannot help. */
+  /** Whether the server rejected the request itself, so a retry cannot help. */
   get isPermanent() {
     return (
       this.status >= 400 &&

@@ -29,7 +29,7 @@ export const subscribeToLiveEvents = ({baseUrl, connection, onEvent}) => {
   const handleClose = async ({code}) => {
     clearInterval(pingTimer);
     if (code === UNAUTHENTICATED_CLOSE_CODE) {
-      // A refusal signs the user out. After any other failure this runs again.
+      // A 401 signs the user out. After any other failure this runs again.
       await Promise.allSettled([connection.refreshTokens()]);
     }
     if (isSubscribed) {

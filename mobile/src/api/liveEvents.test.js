@@ -2,7 +2,7 @@ import {subscribeToLiveEvents} from './liveEvents';
 
 jest.useFakeTimers();
 
-const subscribe = () => {
+const createSubscription = () => {
   const sockets = [];
   global.WebSocket = jest.fn(url => {
     sockets.push({url, send: jest.fn(), close: jest.fn()});
@@ -32,7 +32,7 @@ const closeAndWait = async (socket, code, delayMs) => {
 afterEach(() => jest.clearAllTimers());
 
 it('sends the access token as the first message, not in the URL', () => {
-  const [socket] = subscribe().sockets;
+  const [socket] = createSubscription().sockets;
 
   socket.onopen();
 
@@ -41,7 +41,7 @@ it('sends the access token as the first message, not in the URL', () => {
 });
 
 it('passes each event on', () => {
-  const {sockets, onEvent} = subscribe();
+  const {sockets, onEvent} = createSubscription();
 
   sockets[0].onmessage({data: '{"type": "patient.changed", "id": "1"}'});
 
@@ -49,7 +49,7 @@ it('passes each event on', () => {
 });
 
 it('pings an idle socket', () => {
-  const [socket] = subscribe().sockets;
+  const [socket] = createSubscription().sockets;
   socket.onopen();
 
   jest.advanceTimersByTime(30000);
@@ -57,8 +57,8 @@ it('pings an idle socket', () => {
   expect(socket.send).toHaveBeenLastCalledWith('ping');
 });
 
-it('reconnects with a new token after the old one is refused', async () => {
-  const {sockets} = subscribe();
+it('reconnects with a new token after close code 4401', async () => {
+  const {sockets} = createSubscription();
 
   await closeAndWait(sockets[0], 4401, 1000);
   sockets[1].onopen();
@@ -67,7 +67,7 @@ it('reconnects with a new token after the old one is refused', async () => {
 });
 
 it('reconnects when the token refresh gets no response', async () => {
-  const {sockets, connection} = subscribe();
+  const {sockets, connection} = createSubscription();
   connection.refreshTokens.mockRejectedValue(new Error('Network Error'));
 
   await closeAndWait(sockets[0], 4401, 1000);
@@ -76,7 +76,7 @@ it('reconnects when the token refresh gets no response', async () => {
 });
 
 it('doubles the delay after a failed attempt', async () => {
-  const {sockets} = subscribe();
+  const {sockets} = createSubscription();
   await closeAndWait(sockets[0], 1006, 1000);
 
   await closeAndWait(sockets[1], 1006, 1999);
@@ -87,7 +87,7 @@ it('doubles the delay after a failed attempt', async () => {
 });
 
 it('does not reconnect when the refresh signs the user out', async () => {
-  const {sockets, connection, unsubscribe} = subscribe();
+  const {sockets, connection, unsubscribe} = createSubscription();
   connection.refreshTokens.mockImplementation(async () => unsubscribe());
 
   await closeAndWait(sockets[0], 4401, 60000);

@@ -12,8 +12,8 @@ const convertToBinaryString = buffer =>
   );
 
 /**
- * A refusal also arrives as bytes. It is parsed here, so that a 401 still
- * refreshes the token. The server writes its JSON in ASCII.
+ * An error response also arrives as bytes. It is parsed here, so that a 401
+ * still refreshes the token. The server writes its JSON in ASCII.
  */
 const createBodyDecoder = mimeType => (buffer, headers) => {
   const contentType = headers.get('Content-Type') ?? '';

@@ -16,7 +16,7 @@ const downloadReport = ({status = 200, contentType, bytes}) => {
     };
     if (status >= 400) {
       throw new AxiosError(
-        'Refused',
+        `Status ${status}`,
         'ERR_BAD_REQUEST',
         config,
         null,
@@ -38,7 +38,7 @@ it('resolves to the bytes in base64', async () => {
   await expect(download).resolves.toBe('AID/');
 });
 
-it('keeps the status and code of a refusal', async () => {
+it('keeps the status and code of an error response', async () => {
   const download = downloadReport({
     status: 401,
     contentType: 'application/json',

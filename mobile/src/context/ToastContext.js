@@ -2,7 +2,7 @@ import {createContext, useCallback, useContext, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, useWindowDimensions} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
-const WIDTH_SHARE = 0.92;
+const WIDTH_RATIO = 0.92;
 const MAX_WIDTH_DP = 480;
 const TOAST_DURATION_MS = 4000;
 
@@ -12,7 +12,7 @@ export const ToastProvider = ({children}) => {
   const [toast, setToast] = useState({message: '', isVisible: false});
   // On iOS, Paper applies maxWidth to an inner view only.
   const width = Math.min(
-    WIDTH_SHARE * useWindowDimensions().width,
+    WIDTH_RATIO * useWindowDimensions().width,
     MAX_WIDTH_DP,
   );
 

@@ -2,16 +2,16 @@ import {useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {useSync} from '../context/SyncContext';
+import {UNCACHED_QUERY_OPTIONS} from '../sync/queryCache';
 
 /** Reads an unsent form from the device. `data` is null when there is none. */
 export const useStoredDraft = draftName => {
   const {draftStore} = useSync();
   return useQuery({
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: ['draft', draftName],
     queryFn: async () => (await draftStore.readValue(draftName)) ?? null,
-    persister: undefined,
     staleTime: 'static',
-    gcTime: 0,
   });
 };
 

@@ -2,10 +2,10 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
-import {UNCACHED_QUERY_OPTIONS} from './headsets';
 import * as jobsApi from '../api/headsetJobs';
 import {useApi} from '../context/DeviceContext';
 import {useQueuedUploads} from '../context/SyncContext';
+import {UNCACHED_QUERY_OPTIONS} from '../sync/queryCache';
 import {queryKeys} from '../sync/queryKeys';
 import {
   buildRatingsInput,

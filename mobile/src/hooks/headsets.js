@@ -4,13 +4,11 @@ import {usePagedQuery} from './usePagedQuery';
 import * as headsetsApi from '../api/headsets';
 import {useApi} from '../context/DeviceContext';
 import {useServices} from '../context/ServicesContext';
+import {UNCACHED_QUERY_OPTIONS} from '../sync/queryCache';
 import {queryKeys} from '../sync/queryKeys';
 
 const LIST_POLL_INTERVAL_MS = 15000;
 const PAIRING_POLL_INTERVAL_MS = 2000;
-
-/** Query options for data that misleads when it is old, so no copy outlives its screen. */
-export const UNCACHED_QUERY_OPTIONS = {persister: undefined, gcTime: 0};
 
 /** Returns the address that a headset's browser opens. */
 export const useHeadsetClientUrl = () =>

@@ -7,6 +7,7 @@ import {useServices} from '../context/ServicesContext';
 import {useSync} from '../context/SyncContext';
 import {openAccountStore} from '../storage/stores';
 import {createPatientEraser} from '../sync/patientEraser';
+import {UNCACHED_QUERY_OPTIONS} from '../sync/queryCache';
 import {invalidatePatient} from '../sync/queryKeys';
 
 const CLEANUP_STALE_TIME_MS = 60 * 60 * 1000;
@@ -49,12 +50,11 @@ export const useDeletedPatientCleanup = () => {
   const {data: counts} = usePatientCounts();
 
   useQuery({
+    ...UNCACHED_QUERY_OPTIONS,
     // A deletion changes the total, and a new key runs the query at once.
     queryKey: ['deletedPatients', counts && counts.all + counts.archived],
     queryFn: () => eraseDeletedPatients(() => listPatientIds(api)),
     enabled: Boolean(counts),
-    persister: undefined,
     staleTime: CLEANUP_STALE_TIME_MS,
-    gcTime: 0,
   });
 };

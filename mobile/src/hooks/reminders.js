@@ -41,7 +41,7 @@ const usePermissionRequest = isNeeded => {
   }, [isNeeded, applyChange]);
 };
 
-/** Keeps the device's reminders in step with the patient's plan, settings and time zone. */
+/** Keeps the device's reminders synchronized with the patient's plan, settings and time zone. */
 export const useReminderScheduling = () => {
   const {t} = useTranslation();
   const {isReminderEnabled, reminderTime} = usePreferences();

@@ -11,6 +11,14 @@ import {openAccountStore, openSecretStore} from '../storage/stores';
 
 const SUPERVISION_KEY = ['supervision'];
 const SUPERVISION_NAME = 'current';
+const PROFILE_FIELDS = [
+  'id',
+  'displayName',
+  'language',
+  'affectedSide',
+  'neglectSide',
+  'aphasiaSupport',
+];
 
 const useSupervisionStores = () => {
   const {storage, secureStorage} = useServices();
@@ -51,22 +59,9 @@ export const useStartSupervision = () => {
     if (newPin) {
       await storePin(secretStore, userId, newPin);
     }
-    const {
-      id,
-      displayName,
-      language,
-      affectedSide,
-      neglectSide,
-      aphasiaSupport,
-    } = patient;
-    const profile = {
-      id,
-      displayName,
-      language,
-      affectedSide,
-      neglectSide,
-      aphasiaSupport,
-    };
+    const profile = Object.fromEntries(
+      PROFILE_FIELDS.map(field => [field, patient[field]]),
+    );
     await store.writeValue(SUPERVISION_NAME, {profile, planItems});
   });
 };

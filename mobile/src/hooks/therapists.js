@@ -1,5 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
+import {listAllRows} from '../api/paging';
 import * as therapistsApi from '../api/therapists';
 import {useApi} from '../context/DeviceContext';
 import {queryKeys} from '../sync/queryKeys';
@@ -9,11 +10,11 @@ export const useTherapists = () => {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.therapists,
-    queryFn: () => therapistsApi.listTherapists(api),
+    queryFn: () => listAllRows(api, therapistsApi.listTherapists),
   });
 };
 
-/** A refusal refreshes the list too: it means that the cache is stale. */
+/** A permanent error refreshes the list too: it means that the cache is stale. */
 const useTherapistMutation = sendRequest => {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -13,7 +13,7 @@ import {
 import {computeStreak} from '../schedule/streak';
 import {buildToday} from '../schedule/today';
 import {queryKeys} from '../sync/queryKeys';
-import {addUploadsToRecord} from '../sync/therapyRecord';
+import {addEntriesToRecord} from '../sync/therapyRecord';
 
 const PROGRESS_WEEK_COUNT = 4;
 
@@ -22,11 +22,7 @@ export const useTherapyRecordQuery = () => {
   const api = useApi();
   const entries = useQueuedUploads();
   const addQueuedUploads = useCallback(
-    record =>
-      addUploadsToRecord(
-        record,
-        entries.map(({kind, body}) => ({kind, record: body})),
-      ),
+    record => addEntriesToRecord(record, entries),
     [entries],
   );
   return useQuery({

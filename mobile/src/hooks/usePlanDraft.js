@@ -25,14 +25,14 @@ export const usePlanDraft = ({
   draftName,
   storedDraft,
 }) => {
-  const freshDraft = createDraft(patientId, activePlan);
-  const form = useForm({defaultValues: storedDraft ?? freshDraft});
+  const unchangedDraft = createDraft(patientId, activePlan);
+  const form = useForm({defaultValues: storedDraft ?? unchangedDraft});
   const autosave = useDraftAutosave(draftName, form);
 
   const values = form.watch();
   const hasChanges = listPlanChanges(values.baseItems, values.items).length > 0;
   // A draft without changes follows the active plan.
-  const draft = hasChanges ? values : freshDraft;
+  const draft = hasChanges ? values : unchangedDraft;
   const {baseVersion, baseItems, items} = draft;
   const setItems = nextItems => form.reset({...draft, items: nextItems});
 
@@ -40,7 +40,7 @@ export const usePlanDraft = ({
     ...draft,
     ...autosave,
     hasChanges,
-    isOutdated: baseVersion !== freshDraft.baseVersion,
+    isOutdated: baseVersion !== unchangedDraft.baseVersion,
     addExercises: exercises =>
       setItems([...items, ...exercises.map(createPlanItem)]),
     removeItem: exerciseId =>
@@ -51,14 +51,14 @@ export const usePlanDraft = ({
           item.exerciseId === exerciseId ? {...item, ...changes} : item,
         ),
       ),
-    discardChanges: () => form.reset(freshDraft),
+    discardChanges: () => form.reset(unchangedDraft),
     mergeWithActivePlan: () =>
       form.reset({
-        ...freshDraft,
+        ...unchangedDraft,
         items: mergePlanItems({
           baseItems,
           draftItems: items,
-          latestItems: freshDraft.items,
+          latestItems: unchangedDraft.items,
         }),
       }),
   };

@@ -1,7 +1,7 @@
 import {useOpenPainAlerts} from './painAlerts';
 import {useSessions} from './sessions';
 import {useQueuedUploads} from '../context/SyncContext';
-import {addUploadsToRecord} from '../sync/therapyRecord';
+import {addEntriesToRecord} from '../sync/therapyRecord';
 
 /**
  * Returns the `sessions` of one exercise and the `painAlerts` of a supervised
@@ -10,8 +10,8 @@ import {addUploadsToRecord} from '../sync/therapyRecord';
 export const useSupervisedRecord = (patientId, exerciseId) => {
   const {data: sessions = []} = useSessions(patientId, exerciseId);
   const {data: painAlerts = []} = useOpenPainAlerts(patientId);
-  const uploads = useQueuedUploads()
-    .filter(entry => entry.body.patientId === patientId)
-    .map(({kind, body}) => ({kind, record: body}));
-  return addUploadsToRecord({sessions, painAlerts, practiceDates: []}, uploads);
+  const entries = useQueuedUploads().filter(
+    entry => entry.body.patientId === patientId,
+  );
+  return addEntriesToRecord({sessions, painAlerts, practiceDates: []}, entries);
 };

@@ -3,7 +3,7 @@ import {sum} from 'd3-array';
 import {addDays} from './dates';
 import {WEEKDAY_INDEXES, listDueItems} from './dueItems';
 
-const DONE_SHARE = 0.8;
+const MIN_DONE_RATIO = 0.8;
 const MIN_CONTINUATION_SEC = 60;
 
 const sumDurationSec = sessions =>
@@ -19,7 +19,7 @@ const getStatus = ({dueSec, doneSec, needsRest}) => {
   if (needsRest) {
     return 'rest';
   }
-  return doneSec >= DONE_SHARE * dueSec ? 'done' : 'toDo';
+  return doneSec >= MIN_DONE_RATIO * dueSec ? 'done' : 'toDo';
 };
 
 /**

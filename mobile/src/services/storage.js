@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 
-// Before Android 12, SQLite refuses a statement with more than 999 parameters.
+// Before Android 12, SQLite rejects a statement with more than 999 parameters.
 const MAX_BATCH_SIZE = 900;
 
 const splitIntoBatches = keys =>

@@ -1,7 +1,7 @@
 import {range} from 'd3-array';
 
 import {createStorage} from './storage';
-import {createFakeStorage} from '../../testing/fakeServices';
+import {createFakeStorage} from '../../testing/fakeStorage';
 
 const MAX_PARAMETER_COUNT = 999;
 const ENTRIES = Object.fromEntries(

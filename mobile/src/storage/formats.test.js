@@ -4,7 +4,12 @@ import {screen} from '@testing-library/react-native';
 import {loadPreferences} from './preferences';
 import {loadInstallation} from './stores';
 import {createFakeServices} from '../../testing/fakeServices';
-import {advanceTime, pressButton, pressControl} from '../../testing/patientApp';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  rateSession,
+} from '../../testing/patientApp';
 import {
   patientVersion1,
   restoreDevice,
@@ -85,11 +90,7 @@ describe("a patient's device in format 1", () => {
     await findButton('Rate and save');
 
     await pressButton('Rate and save');
-    await pressControl('radio', '2 Easy');
-    await pressButton('Next');
-    await pressControl('radio', '0 No pain');
-    await pressButton('Next');
-    await pressButton('Skip');
+    await rateSession();
 
     expect(screen.getByText(/^2 of 5 minutes/)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import {createAccountSync} from './accountSync';
 import {queryKeys} from './queryKeys';
 import {buildSession, buildTherapyRecord} from '../../testing/builders';
-import {createFakeStorage} from '../../testing/fakeServices';
+import {createFakeStorage} from '../../testing/fakeStorage';
 
 jest.useFakeTimers();
 

@@ -1,15 +1,15 @@
 /**
  * Drives the real queue, connection and HTTP client through seeded random
- * faults. However they fall, each saved session ends up on the server.
+ * faults. For every seed, each saved session must reach the server.
  */
 import {createRandom, pickItem} from 'exercise-core';
 
 import {createUploadQueue} from './uploadQueue';
 import {
-  buildRefusal,
+  buildErrorResponse,
   createFakeHttpOptions,
-  createFakeStorage,
-} from '../../testing/fakeServices';
+} from '../../testing/fakeHttp';
+import {createFakeStorage} from '../../testing/fakeStorage';
 import {createClient} from '../api/client';
 import {openConnection} from '../api/connection';
 import {uploadSession} from '../api/sessions';
@@ -28,7 +28,7 @@ const dropConnection = () => Promise.reject(new Error('Network Error'));
 const NETWORK_FAULTS = {
   droppedRequest: dropConnection,
   droppedResponse: handleRequest => dropConnection(handleRequest()),
-  serverError: () => buildRefusal(500, 'server_error'),
+  serverError: () => buildErrorResponse(500, 'server_error'),
   captivePortal: () => [200, '<html>Hotel Wi-Fi</html>'],
 };
 
@@ -42,7 +42,7 @@ const createServer = () => {
   server.storeSession = ({headers, body}) => {
     const [, userId, generation] = headers.Authorization.split(' ');
     if (Number(generation) !== server.tokenGeneration) {
-      return buildRefusal(401, 'token_expired');
+      return buildErrorResponse(401, 'token_expired');
     }
     server.ownersBySessionId[body.id] ??= userId;
     return [201, body];
@@ -83,7 +83,7 @@ const startApp = (simulation, userId) => {
     client: createClient({httpOptions, deviceId: 'device-1'}),
     credentials: {accessToken: `${userId} 0`, refreshToken: userId},
     onRefresh: () => {},
-    onRefusal: simulation.signOut,
+    onUnauthorized: simulation.signOut,
   });
   const faultyStorage = {
     ...storage,

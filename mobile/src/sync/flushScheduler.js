@@ -2,10 +2,10 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /**
- * Runs `flushUploads` one call at a time, and repeats it with exponential
- * backoff while it fails or reports remaining entries.
+ * Runs `flushChanges` one call at a time, and repeats it with exponential
+ * backoff until it resolves to 0, the number of changes that remain unsent.
  */
-export const createFlushScheduler = flushUploads => {
+export const createFlushScheduler = flushChanges => {
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer;
   let isActive = false;
@@ -15,7 +15,7 @@ export const createFlushScheduler = flushUploads => {
   const runFlush = async () => {
     isFlushRequested = false;
     isFlushing = true;
-    const [outcome] = await Promise.allSettled([flushUploads()]);
+    const [outcome] = await Promise.allSettled([flushChanges()]);
     isFlushing = false;
 
     if (isFlushRequested) {

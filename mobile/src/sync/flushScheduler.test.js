@@ -33,7 +33,7 @@ it('retries after a flush throws', async () => {
   expect(flushTimesSec).toEqual([0, 2]);
 });
 
-it('does not retry when no entry remains', async () => {
+it('does not retry when no change remains', async () => {
   const {flushTimesSec} = startScheduler(() => 0);
 
   await jest.advanceTimersByTimeAsync(60000);

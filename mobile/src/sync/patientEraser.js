@@ -50,7 +50,7 @@ export const createPatientEraser = ({
   const erasePatient = async patientId => {
     const patientFilter = {queryKey: getPatientKey(patientId)};
     const listFilter = {queryKey: queryKeys.patientLists};
-    // A response that is still on its way would store the patient again.
+    // A pending response would store the patient again.
     await queryClient.cancelQueries(patientFilter);
     await queryClient.cancelQueries(listFilter);
 

@@ -3,7 +3,7 @@ import {createPatientEraser} from './patientEraser';
 import {createQueryCache} from './queryCache';
 import {getPatientKey, queryKeys} from './queryKeys';
 import {createUploadQueue} from './uploadQueue';
-import {createFakeStorage} from '../../testing/fakeServices';
+import {createFakeStorage} from '../../testing/fakeStorage';
 import {openAccountStore} from '../storage/stores';
 
 // The query client's garbage collection timers would keep Jest running.

@@ -4,6 +4,9 @@ import {QueryClient, hashKey} from '@tanstack/react-query';
 const STALE_TIME_MS = 5000;
 const STORAGE_PREFIX = 'query';
 
+/** Options for a query that is not persisted, and is removed once no component observes it. */
+export const UNCACHED_QUERY_OPTIONS = {persister: undefined, gcTime: 0};
+
 /** Returns the name under which the persister stores a query. */
 export const getStoredQueryName = ({queryHash}) =>
   `${STORAGE_PREFIX}-${queryHash}`;

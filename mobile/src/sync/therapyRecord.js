@@ -38,3 +38,10 @@ export const addUploadsToRecord = (therapyRecord, uploads) => {
     ].sort(),
   };
 };
+
+/** Returns `therapyRecord` with the upload queue's `entries` added. */
+export const addEntriesToRecord = (therapyRecord, entries) =>
+  addUploadsToRecord(
+    therapyRecord,
+    entries.map(({kind, body}) => ({kind, record: body})),
+  );

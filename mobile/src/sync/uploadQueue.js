@@ -8,7 +8,7 @@ const isEntry = value =>
 /**
  * Returns the durable queue of one account. Its state is the list of entries,
  * each {kind, body, queuedAt} and stored under `body.id`. One that the server
- * refuses gets `isRejected` in memory only, so each start tries it once more.
+ * rejects gets `isRejected` in memory only, so each start tries it once more.
  *
  * `uploadEntry(entry)` resolves to the server's record. `onUploaded(uploads)`
  * receives the {kind, record} pairs of a flush before they leave the queue, so

@@ -1,5 +1,5 @@
 import {createUploadQueue} from './uploadQueue';
-import {createFakeStorage} from '../../testing/fakeServices';
+import {createFakeStorage} from '../../testing/fakeStorage';
 import {ApiError} from '../api/errors';
 import {openAccountStore} from '../storage/stores';
 

@@ -5,7 +5,7 @@ const IDLE_TIMEOUT_MS = 60000;
  * expected, time stops counting IDLE_TIMEOUT_MS after the last input.
  */
 export const createActiveClock = () => {
-  let settledMs = 0;
+  let accumulatedMs = 0;
   // The time of the last input or resume, or null while the clock is paused.
   let runningSinceMs = null;
   let isInputExpected = true;
@@ -16,10 +16,10 @@ export const createActiveClock = () => {
   const isIdle = () => isInputExpected && getRunningMs() >= IDLE_TIMEOUT_MS;
 
   const getActiveMs = () =>
-    settledMs + (isIdle() ? IDLE_TIMEOUT_MS : getRunningMs());
+    accumulatedMs + (isIdle() ? IDLE_TIMEOUT_MS : getRunningMs());
 
   const setRunning = isRunning => {
-    settledMs = getActiveMs();
+    accumulatedMs = getActiveMs();
     runningSinceMs = isRunning ? performance.now() : null;
   };
 

@@ -1,4 +1,4 @@
-export const MIN_SESSION_DURATION_SEC = 30;
+const MIN_SESSION_DURATION_SEC = 30;
 const MIN_ALERT_PAIN = 7;
 
 export const isLongEnough = ({durationSec}) =>

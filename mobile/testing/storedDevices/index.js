@@ -6,7 +6,8 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import App from '../../App';
-import {createFakeServices, createFakeStorage} from '../fakeServices';
+import {createFakeServices} from '../fakeServices';
+import {createFakeStorage} from '../fakeStorage';
 import {advanceTime, pressButton} from '../patientApp';
 
 export {default as patientVersion1} from './patientVersion1.json';
