@@ -2,12 +2,16 @@ import {listSessions} from './support/api.mjs';
 import {
   getHeading,
   openPatient,
+  selectRadio,
   signInPatient,
   submitPin,
   tapButton,
 } from './support/app.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {playTappingSession} from './support/player.mjs';
+import {NOON_TIME_ZONE} from './support/time.mjs';
+
+test.use({timezoneId: NOON_TIME_ZONE});
 
 test('an assessment leads to a plan, and offline practice to a higher level', async ({
   page: patientPage,
@@ -19,7 +23,7 @@ test('an assessment leads to a plan, and offline practice to a higher level', as
     await openPatient(therapistPage, therapist, patient);
     await tapButton(therapistPage, 'New assessment');
     await tapButton(therapistPage, /Fine motor/);
-    await therapistPage.getByRole('radio', {name: '3'}).tap();
+    await selectRadio(therapistPage, '3');
     await tapButton(therapistPage, 'Save and get recommendations');
     await tapButton(therapistPage, 'Accept');
     await expect(getHeading(therapistPage, 'Plan, version 1')).toBeVisible();

@@ -1,17 +1,23 @@
-import {getButton, signInTherapist, tapButton} from './support/app.mjs';
+import {
+  getButton,
+  openTab,
+  selectRadio,
+  signInTherapist,
+  tapButton,
+} from './support/app.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {skipCountdown, stopExercise, tapTargets} from './support/player.mjs';
 
 test.beforeEach(async ({page, therapist}) => {
   await page.clock.install();
   await signInTherapist(page, therapist);
-  await page.getByRole('tab', {name: 'Library'}).tap();
+  await openTab(page, 'Library');
 });
 
 test('the filters narrow the library by discipline and device', async ({
   page,
 }) => {
-  await page.getByRole('radio', {name: 'Cognitive'}).tap();
+  await selectRadio(page, 'Cognitive');
   await page.getByRole('checkbox', {name: 'Headset'}).tap();
 
   await expect(page.getByText('1 exercise', {exact: true})).toBeVisible();

@@ -3,19 +3,17 @@ import {
   getButton,
   getHeading,
   openTab,
+  redeemInvite,
   signInPatient,
+  signOut,
   submitInviteCode,
   submitPin,
+  submitTherapistSignIn,
   tapButton,
 } from './support/app.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {playTappingSession} from './support/player.mjs';
-
-const signOut = async page => {
-  await openTab(page, 'Settings');
-  await tapButton(page, 'Sign out');
-  await tapButton(page.getByRole('dialog'), 'Sign out');
-};
+import {waitUntilStored} from './support/storage.mjs';
 
 test('a code works in lower case with a hyphen', async ({page, patient}) => {
   const code = patient.inviteCode.toLowerCase();
@@ -54,9 +52,7 @@ test('a lost response does not use up the invite', async ({page, patient}) => {
     {times: 1},
   );
   await page.goto('/');
-  await submitInviteCode(page, patient.inviteCode);
-  await submitPin(page);
-  await submitPin(page);
+  await redeemInvite(page, patient);
   await expect(page.getByRole('alert')).toContainText("Can't connect");
 
   await submitPin(page);
@@ -71,7 +67,7 @@ test('the PIN opens the cached plan without the server', async ({
 }) => {
   await publishPlan(therapist, patient);
   await signInPatient(page, patient);
-  await tapButton(page, 'Start');
+  await waitUntilStored(page, 'therapyRecord');
   await page.route('**/api/**', route => route.abort());
 
   await page.reload();
@@ -103,9 +99,7 @@ test('a second patient does not inherit a PIN that was turned off', async ({
   await page.getByRole('switch', {name: 'Ask for my PIN at start'}).tap();
   await signOut(page);
   await tapButton(page, 'New code');
-  await submitInviteCode(page, henrik.inviteCode);
-  await submitPin(page, '5678');
-  await submitPin(page, '5678');
+  await redeemInvite(page, henrik, '5678');
   await expect(getHeading(page, 'Hello, Henrik')).toBeVisible();
 
   await page.reload();
@@ -125,12 +119,9 @@ test("a therapist's sign-in keeps a locked patient's unsent session", async ({
   await page.reload();
 
   await tapButton(page, 'New code');
-  await tapButton(page, 'I am a therapist');
-  await page.getByLabel('E-mail').fill(therapist.email);
-  await page.getByLabel('Password', {exact: true}).fill(therapist.password);
-  await tapButton(page, 'Sign in');
-  await expect(getHeading(page, 'Patients')).toBeVisible();
+  await submitTherapistSignIn(page, therapist);
   await page.unroute('**/api/sessions');
+  await openTab(page, 'Settings');
   await signOut(page);
   await submitPin(page);
 
@@ -143,9 +134,7 @@ test.describe("when a patient's first record fails to load", () => {
   test.beforeEach(async ({page, patient}) => {
     await page.route('**/api/me/therapy', route => route.abort());
     await page.goto('/');
-    await submitInviteCode(page, patient.inviteCode);
-    await submitPin(page);
-    await submitPin(page);
+    await redeemInvite(page, patient);
     await expect(getButton(page, 'Try again')).toBeVisible();
   });
 
@@ -156,8 +145,7 @@ test.describe("when a patient's first record fails to load", () => {
   });
 
   test('they can sign out', async ({page}) => {
-    await tapButton(page, 'Sign out');
-    await tapButton(page.getByRole('dialog'), 'Sign out');
+    await signOut(page);
 
     await expect(getHeading(page, 'Welcome back')).toBeVisible();
   });

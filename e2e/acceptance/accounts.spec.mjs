@@ -55,7 +55,7 @@ test('2. a valid code and a PIN activate the patient', async ({
   });
 });
 
-test('3. a used code is refused', async ({page, patient}) => {
+test('3. a used code is rejected', async ({page, patient}) => {
   await activatePatient(patient);
   await page.goto('/');
 

@@ -6,6 +6,7 @@ import {
   tapButton,
 } from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
+import {NOON_TIME_ZONE} from '../support/time.mjs';
 
 const RAISE_LABEL = 'Raise the level: Tap the targets';
 
@@ -19,6 +20,8 @@ const recordThreeGoodSessions = async (therapist, patient) => {
     });
   }
 };
+
+test.use({timezoneId: NOON_TIME_ZONE});
 
 test('4. a published plan reaches the patient', async ({
   page,

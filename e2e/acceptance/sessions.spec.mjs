@@ -3,6 +3,7 @@ import {
   getButton,
   getPatientRow,
   openPatient,
+  openTab,
   signInPatient,
   signInTherapist,
   tapButton,
@@ -35,7 +36,7 @@ test('5. an offline session is stored once after reconnecting', async ({
 
   await expect(page.getByText('Sent to your therapist')).toBeVisible();
   await openPatient(secondPage, therapist, patient);
-  await secondPage.getByRole('tab', {name: 'Sessions'}).tap();
+  await openTab(secondPage, 'Sessions');
   await expect(secondPage.getByText('Effort 2')).toHaveCount(1);
   expect(await listSessions(therapist, patient)).toMatchObject([
     {metrics: {repetitionCount: 5}},
@@ -47,10 +48,14 @@ test('6. a session of 20 s is not saved', async ({
   therapist,
   patient,
 }) => {
+  // On a running clock, slow taps could extend the session to 30 s.
+  await page.clock.pauseAt(Date.now() + 60000);
   await startExercise(page);
   await page.clock.fastForward(20000);
+  await expect(page.getByRole('timer')).toHaveText('4:40 to go');
 
   await stopExercise(page);
+  await page.clock.resume();
 
   await expect(getButton(page, 'Tap the targets, To do · 5 min')).toBeVisible();
   expect(await listSessions(therapist, patient)).toEqual([]);

@@ -1,9 +1,14 @@
 import {randomUUID} from 'node:crypto';
 
-import {createColleague, createPatient} from '../support/api.mjs';
+import {
+  createColleague,
+  createPatient,
+  inviteTherapist,
+} from '../support/api.mjs';
 import {
   getButton,
   openTab,
+  selectRadio,
   signInPatient,
   signInTherapist,
   tapButton,
@@ -23,7 +28,7 @@ const confirmAction = async (page, rowName, actionLabel) => {
   await tapButton(page.getByRole('dialog', {name: '?'}), actionLabel);
 };
 
-test('an admin adds a therapist and resends the code', async ({
+test('an added therapist is invited in their language', async ({
   page,
   therapist: admin,
 }) => {
@@ -33,11 +38,16 @@ test('an admin adds a therapist and resends the code', async ({
   await tapButton(page, 'Add therapist');
   await page.getByLabel('Name', {exact: true}).fill('Jonas Weber');
   await page.getByLabel('E-mail').fill(email);
-  await page.getByRole('radio', {name: 'Deutsch'}).tap();
+  await selectRadio(page, 'Deutsch');
   await tapButton(page, 'Add and send code');
 
   await expect(getButton(page, /Jonas/)).toContainText('No password yet');
   expect((await waitForMail(email)).text).toContain('„Passwort festlegen“');
+});
+
+test('an admin sends a new set-up code', async ({page, therapist: admin}) => {
+  const {email} = await inviteTherapist(admin);
+  await openTeam(page, admin);
 
   await confirmAction(page, /Jonas/, 'Send a new code');
 
@@ -71,7 +81,7 @@ test('the last admin cannot give up the rights', async ({page, therapist}) => {
   );
 });
 
-test('deactivation hands the patients to the chosen successor', async ({
+test('deactivation reassigns the patients to the chosen successor', async ({
   page,
   therapist: admin,
 }) => {

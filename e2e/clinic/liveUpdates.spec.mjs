@@ -1,8 +1,14 @@
-import {createPatient, publishPlan} from '../support/api.mjs';
+import {
+  activatePatient,
+  createPatient,
+  publishPlan,
+  recordSession,
+} from '../support/api.mjs';
 import {
   getHeading,
   getPatientRow,
   openTab,
+  selectRadio,
   signInPatient,
   signInTherapist,
 } from '../support/app.mjs';
@@ -10,7 +16,9 @@ import {expect, test} from '../support/fixtures.mjs';
 import {waitForMail} from '../support/mail.mjs';
 import {playTappingSession} from '../support/player.mjs';
 
-test("pain of 8 reaches the therapist's open list and their mailbox", async ({
+const MAX_RECONNECT_DELAY_MS = 30000;
+
+test("pain of 8 reaches the therapist's open list", async ({
   page: patientPage,
   secondPage: therapistPage,
   therapist,
@@ -24,6 +32,17 @@ test("pain of 8 reaches the therapist's open list and their mailbox", async ({
   await playTappingSession(patientPage, {pain: 8});
 
   await expect(getPatientRow(therapistPage, patient)).toContainText('Pain 8');
+});
+
+test('pain of 8 sends the therapist an e-mail without patient data', async ({
+  therapist,
+  patient,
+}) => {
+  const plan = await publishPlan(therapist, patient);
+  const patientApi = await activatePatient(patient);
+
+  await recordSession(patientApi, plan.items[0], {pain: 8});
+
   // The message at index 0 holds the set-up code.
   const {subject, text} = await waitForMail(therapist.email, 1);
   expect(subject).toBe('Mendway: a patient needs your attention');
@@ -44,7 +63,7 @@ test('a change during a lost connection appears after the reconnect', async ({
   const patient = await createPatient(therapist);
 
   isReachable = true;
-  await page.clock.fastForward(10000);
+  await page.clock.fastForward(MAX_RECONNECT_DELAY_MS);
 
   await expect(getPatientRow(page, patient)).toBeVisible();
 });
@@ -56,7 +75,7 @@ test('a language that is chosen offline reaches the server later', async ({
   await signInTherapist(page, therapist);
   await openTab(page, 'Settings');
   await page.context().setOffline(true);
-  await page.getByRole('radio', {name: 'Deutsch'}).tap();
+  await selectRadio(page, 'Deutsch');
   await expect(getHeading(page, 'Optionen')).toBeVisible();
 
   await page.context().setOffline(false);

@@ -24,7 +24,7 @@ const submitPassword = async (page, password) => {
 
 const getCodeField = page => page.getByLabel('Code from the e-mail');
 
-test('a set-up code still works after a weak password was refused', async ({
+test('a set-up code still works after a weak password was rejected', async ({
   page,
   therapist: admin,
 }) => {

@@ -5,6 +5,7 @@ import {
   openTab,
   signInTherapist,
   tapButton,
+  tapDialogButton,
 } from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 import {pairHeadset, submitPairingCode} from '../support/headsetApi.mjs';
@@ -32,7 +33,7 @@ test('pairing is confirmed when the headset enters the code', async ({
   await expect(getCard(page, 'Gym 1')).toContainText('Last seen');
 });
 
-test('a headset is lent and returned', async ({page, therapist, patient}) => {
+test('a headset is lent to a patient', async ({page, therapist, patient}) => {
   await pairHeadset(therapist, 'Gym 1');
   await openHeadsetsTab(page, therapist);
   const dialog = page.getByRole('dialog');
@@ -40,10 +41,18 @@ test('a headset is lent and returned', async ({page, therapist, patient}) => {
   await tapButton(page, 'Lend to a patient');
   await dialog.getByRole('button', {name: patient.displayName}).tap();
   await tapButton(dialog, 'Lend');
+
   await expect(getCard(page, 'Gym 1')).toContainText('Lent to Rosa Marín');
+});
+
+test('a lent headset is returned', async ({page, therapist, patient}) => {
+  const {id} = await pairHeadset(therapist, 'Gym 1');
+  await therapist.api.post(`/headsets/${id}/lend`, {patientId: patient.id});
+  await openHeadsetsTab(page, therapist);
 
   await tapButton(page, 'Mark as returned');
-  await tapButton(dialog, 'Mark as returned');
+  await tapDialogButton(page, 'Mark as returned');
+
   await expect(getCard(page, 'Gym 1')).toContainText('In the clinic');
 });
 

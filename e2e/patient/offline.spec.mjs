@@ -7,8 +7,8 @@ import {
 } from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 import {finishExercise, skipCountdown} from '../support/player.mjs';
-
-const WEEK_MS = 7 * 24 * 3600 * 1000;
+import {waitUntilStored} from '../support/storage.mjs';
+import {DAY_MS, NOON_TIME_ZONE} from '../support/time.mjs';
 
 const expectVideoToPlay = page =>
   expect
@@ -21,6 +21,8 @@ const completeExercise = async page => {
   await finishExercise(page);
   await tapButton(page, 'Back to today');
 };
+
+test.use({timezoneId: NOON_TIME_ZONE});
 
 test.beforeEach(({therapist, patient}) => publishPlan(therapist, patient));
 
@@ -36,7 +38,7 @@ test('after seven days offline the app starts, plays its video and later syncs e
   await completeExercise(page);
   await expect(getButton(page, 'Tap the targets, To do · 4 min')).toBeVisible();
 
-  await page.clock.setSystemTime(Date.now() + WEEK_MS);
+  await page.clock.setSystemTime(Date.now() + 7 * DAY_MS);
   await page.reload();
   await submitPin(page);
 
@@ -68,7 +70,7 @@ test('Today draws from the cache while requests hang', async ({
   patient,
 }) => {
   await signInPatient(page, patient);
-  await tapButton(page, 'Start');
+  await waitUntilStored(page, 'therapyRecord');
   await page.route('**/api/**', () => {});
   await page.reload();
   const timedOutUrls = [];

@@ -1,5 +1,5 @@
 import {publishPlan, recordSession} from '../support/api.mjs';
-import {signInPatient} from '../support/app.mjs';
+import {openTab, signInPatient} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 
 test('a trend across a level change says so', async ({
@@ -18,7 +18,7 @@ test('a trend across a level change says so', async ({
   });
   await signInPatient(page, patient);
 
-  await page.getByRole('tab', {name: 'Progress'}).tap();
+  await openTab(page, 'Progress');
 
   const trendCard = page.getByRole('group', {name: 'Tap the targets'});
   await expect(trendCard).toContainText('Score was 90, now 70');

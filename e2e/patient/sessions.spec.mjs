@@ -14,9 +14,8 @@ import {
   startExercise,
   tapTargets,
 } from '../support/player.mjs';
-import {readDeviceStorage} from '../therapist/steps.mjs';
-
-const DAY_MS = 24 * 3600 * 1000;
+import {waitUntilStored} from '../support/storage.mjs';
+import {NOON_TIME_ZONE, getPastInstant} from '../support/time.mjs';
 
 const reportPain = async (page, pain) => {
   await tapButton(page, 'Pause');
@@ -24,8 +23,7 @@ const reportPain = async (page, pain) => {
   await answerRating(page, 'Did it hurt?', pain);
 };
 
-// Tokyo has no daylight saving, and its midnight is not the server's.
-test.use({timezoneId: 'Asia/Tokyo'});
+test.use({timezoneId: NOON_TIME_ZONE});
 
 test.beforeEach(async ({page, therapist, patient}) => {
   await publishPlan(therapist, patient);
@@ -74,6 +72,7 @@ test('a session that a crash interrupted is saved at the next start', async ({
   await tapTargets(page, 3);
   await page.clock.fastForward(40000);
   await expect(page.getByRole('timer')).toHaveText(/^(4:[012]|3:)/);
+  await waitUntilStored(page, '/checkpoints/');
   await page.reload();
   await submitPin(page);
 
@@ -96,7 +95,7 @@ test('"It hurts" under 30 s can be rated after a crash on the ratings', async ({
   await startExercise(page);
   await tapButton(page, 'Pause');
   await tapButton(page, 'It hurts');
-  await expect.poll(() => readDeviceStorage(page)).toContain('/checkpoints/');
+  await waitUntilStored(page, '/checkpoints/');
   await page.reload();
   await submitPin(page);
 
@@ -108,23 +107,30 @@ test('"It hurts" under 30 s can be rated after a crash on the ratings', async ({
     .toMatchObject({openPainAlertCount: 1});
 });
 
-test('a session that spans midnight counts for the day of its start', async ({
-  page,
-  therapist,
-  patient,
-}) => {
-  const localDate = new Date(Date.now() - DAY_MS).toISOString().slice(0, 10);
-  const midnightMs = Date.parse(`${localDate}T24:00:00+09:00`);
-  await page.clock.setSystemTime(midnightMs - 120000);
-  await startExercise(page);
+test.describe('a session that spans midnight', () => {
+  // Tokyo has no daylight saving, and its midnight is not the server's.
+  test.use({timezoneId: 'Asia/Tokyo'});
 
-  await page.clock.setSystemTime(midnightMs);
-  await finishExercise(page);
-  await tapButton(page, 'Back to today');
+  test('counts for the day of its start', async ({
+    page,
+    therapist,
+    patient,
+  }) => {
+    const localDate = getPastInstant(1).slice(0, 10);
+    const midnightMs = Date.parse(`${localDate}T24:00:00+09:00`);
+    await page.clock.setSystemTime(midnightMs - 120000);
+    await startExercise(page);
 
-  await expect(getButton(page, 'Tap the targets, To do · 5 min')).toBeVisible();
-  await expect(page.getByLabel('1 day in a row')).toBeVisible();
-  await expect
-    .poll(() => listSessions(therapist, patient))
-    .toMatchObject([{localDate}]);
+    await page.clock.setSystemTime(midnightMs);
+    await finishExercise(page);
+    await tapButton(page, 'Back to today');
+
+    await expect(
+      getButton(page, 'Tap the targets, To do · 5 min'),
+    ).toBeVisible();
+    await expect(page.getByLabel('1 day in a row')).toBeVisible();
+    await expect
+      .poll(() => listSessions(therapist, patient))
+      .toMatchObject([{localDate}]);
+  });
 });

@@ -1,7 +1,8 @@
 import {startSupervision} from './steps.mjs';
-import {createApi, listSessions, publishPlan} from '../support/api.mjs';
-import {getHeading, tapButton} from '../support/app.mjs';
+import {listSessions, publishPlan} from '../support/api.mjs';
+import {tapButton} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
+import {pairHeadset, sendHeadsetJob} from '../support/headsetApi.mjs';
 import {rateSession} from '../support/player.mjs';
 
 test('a supervised session can use a headset', async ({
@@ -12,21 +13,11 @@ test('a supervised session can use a headset', async ({
   await publishPlan(therapist, patient, [
     {exerciseId: 'reach-and-drag', device: 'either'},
   ]);
-  const {pairingCode} = await therapist.api.post('/headsets', {label: 'Gym'});
-  const {headsetToken} = await createApi().post('/headsets/pair', {
-    pairingCode,
-  });
-  const headsetApi = createApi(headsetToken);
+  const headset = await pairHeadset(therapist);
   await startSupervision(page, therapist, patient);
 
-  await tapButton(page, 'Start');
-  await tapButton(page, 'Do on headset');
-  await expect(getHeading(page, 'Waiting for headset')).toBeVisible();
-  const job = await headsetApi.get('/headset-jobs/next');
-  await headsetApi.patch(`/headset-jobs/${job.id}`, {
-    state: 'done',
-    result: {durationSec: 300, metrics: {score: 80, repetitionCount: 40}},
-  });
+  await sendHeadsetJob(page);
+  const job = await headset.finishJob(await headset.pollJob());
   await tapButton(page, 'Ask the patient to rate it');
   await rateSession(page);
 

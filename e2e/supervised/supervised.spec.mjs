@@ -14,6 +14,7 @@ import {
   stopExercise,
   tapTargets,
 } from '../support/player.mjs';
+import {waitUntilStored} from '../support/storage.mjs';
 
 test.beforeEach(({therapist, patient}) =>
   publishPlan(therapist, patient, [{level: 3}]),
@@ -104,6 +105,7 @@ test('a session that a crash interrupted can be saved', async ({
   await startExercise(page);
   await page.clock.fastForward(40000);
   await tapTargets(page, 1);
+  await waitUntilStored(page, '/checkpoints/');
 
   await page.reload();
   await tapButton(page, /Tap the targets Save/);

@@ -1,4 +1,4 @@
-/** Plays a headset through the API, for tests of the app's side. */
+/** Simulates a headset through the API, for tests of the app's side. */
 import {expect} from '@playwright/test';
 
 import {createApi} from './api.mjs';

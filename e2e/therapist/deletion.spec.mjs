@@ -1,7 +1,13 @@
-import {readDeviceStorage, selectRadio, shareFile} from './steps.mjs';
+import {shareFile} from './steps.mjs';
 import {activatePatient, createColleague} from '../support/api.mjs';
-import {getHeading, openPatient, tapButton} from '../support/app.mjs';
+import {
+  getHeading,
+  openPatient,
+  selectRadio,
+  tapButton,
+} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
+import {readDeviceStorage} from '../support/storage.mjs';
 
 const confirmDeletion = async page => {
   await tapButton(page, /Deletion requested/);
@@ -10,13 +16,13 @@ const confirmDeletion = async page => {
   await tapButton(page, 'Delete permanently');
 };
 
-const leaveAssessmentDraft = async page => {
+const createAssessmentDraft = async page => {
   await tapButton(page, 'New assessment');
   await selectRadio(page, '5');
   await tapButton(page, 'Back');
 };
 
-const expectErased = async (page, patient) => {
+const expectPatientErased = async (page, patient) => {
   await expect(getHeading(page, 'Records deleted')).toBeVisible();
   await expect
     .poll(() => readDeviceStorage(page))
@@ -48,13 +54,13 @@ test('a confirmed deletion leaves nothing on any therapist device', async ({
   patient,
 }) => {
   await openPatient(colleaguePage, await createColleague(therapist), patient);
-  await leaveAssessmentDraft(colleaguePage);
+  await createAssessmentDraft(colleaguePage);
   await openPatient(page, therapist, patient);
-  await leaveAssessmentDraft(page);
+  await createAssessmentDraft(page);
   expect(await readDeviceStorage(page)).toContain(patient.displayName);
 
   await confirmDeletion(page);
 
-  await expectErased(page, patient);
-  await expectErased(colleaguePage, patient);
+  await expectPatientErased(page, patient);
+  await expectPatientErased(colleaguePage, patient);
 });

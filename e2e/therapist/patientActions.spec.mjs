@@ -1,10 +1,4 @@
-import {
-  getPastInstant,
-  selectMenuAction,
-  selectRadio,
-  shareFile,
-  tapDialogButton,
-} from './steps.mjs';
+import {selectMenuAction, shareFile} from './steps.mjs';
 import {
   createPatient,
   inviteTherapist,
@@ -15,9 +9,12 @@ import {
   getButton,
   getPatientRow,
   openPatient,
+  selectRadio,
   tapButton,
+  tapDialogButton,
 } from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
+import {getPastInstant} from '../support/time.mjs';
 
 test("a regenerated invite is shared in the patient's language", async ({
   page,

@@ -1,12 +1,14 @@
-import {
-  getGroup,
-  getPastInstant,
-  reportPain,
-  submitAssessment,
-} from './steps.mjs';
+import {reportPain, submitAssessment} from './steps.mjs';
 import {createColleague, publishPlan, recordSession} from '../support/api.mjs';
-import {getButton, openPatient, openTab, tapButton} from '../support/app.mjs';
+import {
+  getButton,
+  getGroup,
+  openPatient,
+  openTab,
+  tapButton,
+} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
+import {getPastInstant} from '../support/time.mjs';
 
 test('the overview charts the chosen metric and marks a level change', async ({
   page,

@@ -1,10 +1,12 @@
-import {getGroup, reportPain, selectRadio, submitAssessment} from './steps.mjs';
+import {reportPain, submitAssessment} from './steps.mjs';
 import {createPatient, inviteTherapist, publishPlan} from '../support/api.mjs';
 import {
   getButton,
+  getGroup,
   getHeading,
   getPatientRow,
   openPatient,
+  selectRadio,
   signInTherapist,
   tapButton,
 } from '../support/app.mjs';

@@ -1,21 +1,18 @@
+import {reportPain, restartAndOpenPatient, submitAssessment} from './steps.mjs';
+import {createColleague, publishPlan} from '../support/api.mjs';
 import {
   getGroup,
-  readDeviceStorage,
-  reportPain,
-  restartAndOpenPatient,
+  getHeading,
+  openPatient,
   selectRadio,
-  submitAssessment,
+  tapButton,
   tapDialogButton,
-} from './steps.mjs';
-import {createColleague, publishPlan} from '../support/api.mjs';
-import {getHeading, openPatient, tapButton} from '../support/app.mjs';
+} from '../support/app.mjs';
 import {expect, test} from '../support/fixtures.mjs';
+import {waitUntilStored} from '../support/storage.mjs';
 
 const listRecords = async (therapist, path) =>
   (await therapist.api.get(path)).results;
-
-const waitUntilStored = (page, text) =>
-  expect.poll(() => readDeviceStorage(page)).toContain(text);
 
 test('an assessment draft survives a restart', async ({
   page,

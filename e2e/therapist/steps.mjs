@@ -1,22 +1,8 @@
-/** Steps and locators that the therapist's tests share. */
+/** Steps that the therapist's tests share. */
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 
-import {getPatientRow, tapButton} from '../support/app.mjs';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export const getPastInstant = dayCount =>
-  new Date(Date.now() - dayCount * DAY_MS).toISOString();
-
-export const getGroup = (scope, name) =>
-  scope.getByRole('group', {name, exact: true});
-
-export const selectRadio = (scope, name) =>
-  scope.getByRole('radio', {name, exact: true}).tap();
-
-export const tapDialogButton = (page, name) =>
-  tapButton(page.getByRole('dialog'), name);
+import {getPatientRow, tapButton, tapDialogButton} from '../support/app.mjs';
 
 export const selectMenuAction = async (page, name) => {
   await tapButton(page, 'More actions');
@@ -48,7 +34,3 @@ export const shareFile = async (page, buttonName) => {
     content: await readFile(await download.path(), 'utf8'),
   };
 };
-
-/** Resolves to everything that the app has stored on the device, as text. */
-export const readDeviceStorage = async page =>
-  JSON.stringify(await page.context().storageState({indexedDB: true}));
