@@ -12,11 +12,7 @@ const getRowId = row => row.id;
 const PagedList = ({query, renderRow, emptyState, extraData}) => {
   const refreshProps = usePullToRefresh(query.refetch);
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  };
+  const canLoadNextPage = query.hasNextPage && !query.isFetching;
 
   return (
     <QueryContent queries={[query]}>
@@ -40,7 +36,10 @@ const PagedList = ({query, renderRow, emptyState, extraData}) => {
             query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null
           }
           contentContainerStyle={styles.content}
-          onEndReached={loadNextPage}
+          // FlashList reports the end only once, so the handler is absent while it could not act.
+          onEndReached={
+            canLoadNextPage ? () => query.fetchNextPage() : undefined
+          }
           onEndReachedThreshold={2}
           // A row that moves to the top must become visible.
           maintainVisibleContentPosition={{disabled: true}}

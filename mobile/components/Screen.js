@@ -5,7 +5,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {usePullToRefresh} from './usePullToRefresh';
 import {useTheme, useThemedStyles} from '../src/theme';
@@ -30,6 +30,9 @@ const Screen = ({
   const {neglectSide} = useTheme();
   const styles = useThemedStyles(createStyles);
   const refreshProps = usePullToRefresh(onRefresh);
+  const {bottom} = useSafeAreaInsets();
+  // The footer's background continues under the home indicator.
+  const insetOverlap = {marginBottom: -bottom, paddingBottom: bottom};
   const columnStyle = [styles.column, !isFullWidth && styles.readable];
 
   return (
@@ -51,7 +54,7 @@ const Screen = ({
           )}
         </View>
         {footer && (
-          <View style={styles.footerBar}>
+          <View style={[styles.footerBar, insetOverlap]}>
             <View style={[styles.column, styles.readable, styles.footer]}>
               {footer}
             </View>

@@ -30,7 +30,7 @@ const InterruptedSessionCard = () => {
         title={t('today.interrupted.title')}
         subtitle={
           isLongEnough(draft)
-            ? `${exerciseTitle} · ${minutesText}`
+            ? `${exerciseTitle}\n${minutesText}`
             : exerciseTitle
         }
       />

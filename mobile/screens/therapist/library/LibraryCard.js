@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   },
   selectableCard: {borderWidth: 2},
   rowCard: {flexDirection: 'row'},
-  rowCover: {width: 76},
+  rowCover: {width: 100},
   cover: {minHeight: 104, alignItems: 'center', justifyContent: 'center'},
   mark: {position: 'absolute', top: 4, right: 4},
   caption: {justifyContent: 'center', padding: 12},

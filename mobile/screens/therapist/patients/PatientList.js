@@ -15,9 +15,9 @@ import {usePatients} from '../../../src/hooks/patients';
 import UploadBanner from '../supervised/UploadBanner';
 
 const EMPTY_PICTURES = {
-  all: 'busts-in-silhouette',
+  all: 'person-walking',
   attention: 'sparkles',
-  mine: 'busts-in-silhouette',
+  mine: 'person-walking',
   archived: 'card-index-dividers',
   search: 'magnifying-glass-tilted-left',
 };

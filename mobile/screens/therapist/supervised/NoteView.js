@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -13,6 +14,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import StatTile from '../../../components/StatTile';
 import {useIsKeyboardVisible} from '../../../components/useIsKeyboardVisible';
 import {useCatalogue} from '../../../src/hooks/catalogue';
+import {useBackAction} from '../../../src/hooks/useBackAction';
 import {useFormat} from '../../../src/locales/useFormat';
 
 const MAX_NOTE_LENGTH = 1000;
@@ -27,6 +29,9 @@ const NoteView = ({draft, onSubmit}) => {
   const unusedPhrases = OBSERVATIONS.map(name =>
     t(`supervised.observations.${name}`),
   ).filter(phrase => !note.includes(phrase));
+
+  // Android's back button would otherwise close the app with the typed note.
+  useBackAction(() => Keyboard.dismiss());
 
   const appendPhrase = phrase =>
     setNote(`${note.trim()} ${phrase}.`.trim().slice(0, MAX_NOTE_LENGTH));
