@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 
 import {expect, test} from './support/fixtures.mjs';
+import {advanceClockUntil} from '../exercises/gameSession.mjs';
 import {publishPlan} from '../support/api.mjs';
 
 const CATALOGUE = JSON.parse(
@@ -45,11 +46,25 @@ const FURTHER_STEPS = {
     }
     await captureMovement(tour);
   },
-  'picture-naming': async tour => {
-    await tapTile(tour, 'speech.pictureNaming.hint');
-    await tapTile(tour, 'speech.pictureNaming.hint');
-    await tour.app.capture(`${tour.name}-hints`);
-  },
+  'picture-naming': tour =>
+    tour.app.capture(`${tour.name}-hints`, {
+      enterState: async () => {
+        await tapTile(tour, 'speech.pictureNaming.hint');
+        await tapTile(tour, 'speech.pictureNaming.hint');
+      },
+    }),
+  'go-no-go': ({app, page, name}) =>
+    app.capture(`${name}-target`, {
+      enterState: () => page.getByLabel(app.t('cognitive.target')).waitFor(),
+    }),
+  'memory-cards': ({app, page, name}) =>
+    app.capture(`${name}-face-down`, {
+      enterState: () =>
+        advanceClockUntil(
+          page,
+          page.getByText(app.t('cognitive.memoryCards.prompts.play')),
+        ),
+    }),
 };
 
 for (const domain of new Set(CATALOGUE.map(exercise => exercise.domain))) {

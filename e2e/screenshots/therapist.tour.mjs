@@ -49,7 +49,7 @@ test('patient actions', async ({app}) => {
   await app.capture('form-edit-patient', {isLong: true});
 });
 
-test('assessment and recommendations', async ({app, page}) => {
+test('assessment and recommendations', async ({app}) => {
   await app.tap('assessment.title');
   await app.selectNumber(6);
   await app.tapControl('button', 'catalogue.domains.fineMotor');
@@ -57,13 +57,13 @@ test('assessment and recommendations', async ({app, page}) => {
   await app.capture('assessment', {isLong: true});
   await app.tap('common.back');
 
-  await tapButton(page, /^\d+ (recommendation|Empfehlung)/);
+  await app.tapNumbered('patientDetail.recommendations', 'count');
   await app.capture('recommendations', {isLong: true});
   await app.tap('recommendations.reject.action');
   await app.captureAndCancel('recommendations-reject');
 });
 
-test('plan editor', async ({app, page}) => {
+test('plan editor', async ({app}) => {
   await app.tap('plan.edit');
   await app.tap('common.increase', {label: app.t('plan.fields.minutes')});
   await app.capture('plan-editor', {isLong: true});
@@ -71,7 +71,7 @@ test('plan editor', async ({app, page}) => {
   await app.tapControl('checkbox', 'catalogue.titles.path-tracing');
   await app.capture('plan-picker');
   await app.tap('common.back');
-  await tapButton(page, /[Vv]ersion \d+/);
+  await app.tapNumbered('plan.publish', 'version');
   await app.waitForText('plan.painWarning.title');
   await app.captureAndCancel('plan-pain-warning');
   await app.tap('plan.discard.action');

@@ -61,12 +61,26 @@ const saveFurtherPages = async (page, imageName) => {
   await scrollToPage(0);
 };
 
-/** Saves and checks the screen in each of `variants`. With `isLong` it also saves what scrolling reveals. */
-export const captureVariants = async ({page, variants, name, isLong}) => {
-  await setTimeout(TRANSITION_DURATION_MS);
-  for (const variant of variants) {
+/**
+ * Saves and checks the screen in each of `variants`.
+ *
+ * - isLong: also saves what scrolling reveals.
+ * - enterState: runs once for each viewport, for a state that a resize resets.
+ */
+export const captureVariants = async ({
+  page,
+  variants,
+  name,
+  isLong,
+  enterState,
+}) => {
+  for (const [index, variant] of variants.entries()) {
     const imageName = `${variant.name}/${name}`;
     await applyVariant(page, variant);
+    if (variant.viewport.width !== variants[index - 1]?.viewport.width) {
+      await enterState?.();
+      await setTimeout(TRANSITION_DURATION_MS);
+    }
     await saveImage(page, imageName);
     // The colour scheme does not change the layout.
     if (isLong && variant.colorScheme === 'light') {

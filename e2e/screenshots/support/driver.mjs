@@ -12,6 +12,12 @@ export const createDriver = ({page, t, language, variants}) => {
     page.getByRole(role, {name: t(key, values)}).first();
   const tapControl = (role, key, values) => getControl(role, key, values).tap();
   const tap = (key, values) => getButton(page, t(key, values)).first().tap();
+  /** Taps the button whose label is `key` with any number as `placeholder`. */
+  const tapNumbered = (key, placeholder) =>
+    tapButton(
+      page,
+      new RegExp(t(key, {[placeholder]: 2}).replace('2', '\\d+')),
+    );
   const fill = (key, text) =>
     page.getByRole('textbox', {name: t(key), exact: true}).fill(text);
   const waitForText = (key, values) =>
@@ -19,11 +25,11 @@ export const createDriver = ({page, t, language, variants}) => {
       page.getByText(t(key, values)).filter({visible: true}).last(),
     ).toBeVisible();
 
-  const capture = async (name, {isLong = false, isLoading = false} = {}) => {
+  const capture = async (name, {isLoading = false, ...options} = {}) => {
     await expect(getControl('progressbar', 'common.loading')).toBeVisible({
       visible: isLoading,
     });
-    await captureVariants({page, variants, name, isLong});
+    await captureVariants({page, variants, name, ...options});
   };
 
   const captureAndCancel = async name => {
@@ -87,6 +93,7 @@ export const createDriver = ({page, t, language, variants}) => {
     submitRatings,
     tap,
     tapControl,
+    tapNumbered,
     waitForText,
   };
 };
