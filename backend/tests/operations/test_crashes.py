@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 
+import psycopg
 import requests
 
 from tests.bodies import build_session_body
@@ -46,7 +48,11 @@ def test_killed_api_stores_each_session_and_alert_once(environment):
 
 def test_killed_database_stores_each_session_and_alert_once(environment, postgresql):
     def restart_database():
-        postgresql.kill_server()
+        # Between transactions the pool would hide the crash, so one upload is held before its alert.
+        with closing(psycopg.connect(environment["DATABASE_URL"])) as connection:
+            connection.execute("LOCK TABLE therapy_sessions_painalert")
+            wait_until(lambda: connection.execute("SELECT 1 FROM pg_locks WHERE NOT granted").fetchone())
+            postgresql.kill_server()
         postgresql.start_server()
 
     with ApiServer(environment) as api:
