@@ -12,6 +12,9 @@ const ScreenHeader = ({title, subtitle, onBack, children}) => {
   const {t} = useTranslation();
   const {isPatient, isCramped} = useTheme();
   const isCompact = isCramped || (onBack && (!isPatient || Boolean(children)));
+  // A therapist's titles have longer words.
+  const compactVariant =
+    isCramped && onBack && !isPatient ? 'heading' : 'subtitle';
   // Between two buttons, a patient's large text would break inside words.
   const isTitleBelow = isPatient && isCramped && Boolean(onBack && children);
 
@@ -24,7 +27,7 @@ const ScreenHeader = ({title, subtitle, onBack, children}) => {
   );
   const heading = (
     <AppText
-      variant={isCompact ? 'subtitle' : 'title'}
+      variant={isCompact ? compactVariant : 'title'}
       role="heading"
       // A long patient name must leave height for the content.
       numberOfLines={isPatient ? undefined : 2}>
