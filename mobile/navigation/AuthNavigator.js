@@ -22,11 +22,13 @@ const AuthNavigator = () => {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {registration && (
-        <Stack.Screen name="PinEntry" component={PinEntryScreen} />
+        <>
+          <Stack.Screen name="PinEntry" component={PinEntryScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
+        </>
       )}
       <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
       <Stack.Screen name="PinSetup" component={PinSetupScreen} />
-      <Stack.Screen name="Help" component={HelpScreen} />
       <Stack.Group screenLayout={renderForTherapist}>
         <Stack.Screen
           name="TherapistSignIn"

@@ -27,6 +27,10 @@ const HelpScreen = ({navigation}) => {
   const showToast = useToast();
   const {isCramped, isShort} = useTheme();
   const {user, registration} = useAccount();
+  // After the device is unregistered, this screen stays mounted until its transition ends.
+  if (!user && !registration) {
+    return null;
+  }
   const {emergencyNumber, phoneNumber} = (user ?? registration.user).clinic;
 
   const callLabel = t('help.callEmergency', {number: emergencyNumber});
