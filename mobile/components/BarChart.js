@@ -23,9 +23,9 @@ const BarLabel = ({bar, ...textProps}) => (
   </AppText>
 );
 
-const VerticalBar = ({bar, share}) => {
+const VerticalBar = ({bar, lengthRatio}) => {
   const styles = useThemedStyles(createStyles);
-  const height = Math.max(MIN_BAR_LENGTH_DP, share * MAX_BAR_HEIGHT_DP);
+  const height = Math.max(MIN_BAR_LENGTH_DP, lengthRatio * MAX_BAR_HEIGHT_DP);
   return (
     <View style={styles.column}>
       {bar.value > 0 && (
@@ -39,7 +39,7 @@ const VerticalBar = ({bar, share}) => {
   );
 };
 
-const HorizontalBar = ({bar, share, labelWidth}) => {
+const HorizontalBar = ({bar, lengthRatio, labelWidth}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.row}>
@@ -52,7 +52,7 @@ const HorizontalBar = ({bar, share, labelWidth}) => {
           style={[
             styles.horizontalBar,
             getBarStyle(styles, bar),
-            {width: `${100 * share}%`},
+            {width: `${100 * lengthRatio}%`},
           ]}
         />
       </View>
@@ -85,7 +85,7 @@ const BarChart = ({bars, description}) => {
         <Bar
           key={bar.label}
           bar={bar}
-          share={bar.value / maxValue}
+          lengthRatio={bar.value / maxValue}
           labelWidth={labelWidth}
         />
       ))}

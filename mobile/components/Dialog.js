@@ -13,6 +13,7 @@ import {useAnnouncement} from './useAnnouncement';
 import {useThemedStyles} from '../src/theme';
 import {useHiddenBackground} from '../src/theme/DialogBackground';
 
+const WIDTH_RATIO = 0.92;
 const MAX_WIDTH_DP = 480;
 
 /**
@@ -23,7 +24,10 @@ const Dialog = ({title, message, isDismissable = true, onClose, children}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   // On iOS, Paper applies maxWidth and maxHeight to an inner view only.
-  const width = Math.min(0.92 * useWindowDimensions().width, MAX_WIDTH_DP);
+  const width = Math.min(
+    WIDTH_RATIO * useWindowDimensions().width,
+    MAX_WIDTH_DP,
+  );
   useHiddenBackground();
   useAnnouncement(title);
 

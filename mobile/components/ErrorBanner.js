@@ -2,7 +2,7 @@ import Banner from './Banner';
 import {useAnnouncement} from './useAnnouncement';
 import {useFormat} from '../src/locales/useFormat';
 
-/** Words and announces a failed action. Renders nothing without `error`. */
+/** Shows and announces the message for `error`. Renders nothing without `error`. */
 const ErrorBanner = ({error}) => {
   const {formatError} = useFormat();
   const message = error ? formatError(error) : null;

@@ -8,6 +8,7 @@ import {useTheme} from '../src/theme';
 
 const TICK_COUNT = 3;
 const MARGIN_DP = 10;
+const CHARACTER_WIDTH_EM = 0.62;
 const MIN_MARKER_LABEL_WIDTH_EM = 4.5;
 
 const getValueRange = values => {
@@ -43,7 +44,9 @@ const LineChart = ({
   ];
   const left =
     MARGIN_DP +
-    0.62 * fontSize * Math.max(...yTicks.map(([label]) => label.length));
+    CHARACTER_WIDTH_EM *
+      fontSize *
+      Math.max(...yTicks.map(([label]) => label.length));
   const right = (size?.width ?? 0) - MARGIN_DP;
   // The reference's label is above the plot, where no line can cross it.
   const top = fontSize * (reference ? 1.5 : 0.75);

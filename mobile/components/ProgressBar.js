@@ -2,12 +2,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {useThemedStyles} from '../src/theme';
 
-/** A decorative bar filled to `share`, from 0 to 1. Text beside it gives the figure. */
-const ProgressBar = ({share}) => {
+/** A decorative bar filled to `progress`, from 0 to 1. Text beside it gives the figure. */
+const ProgressBar = ({progress}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <View aria-hidden style={styles.track}>
-      <View style={[styles.fill, {width: `${100 * Math.min(share, 1)}%`}]} />
+      <View style={[styles.fill, {width: `${100 * Math.min(progress, 1)}%`}]} />
     </View>
   );
 };

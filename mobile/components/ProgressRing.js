@@ -3,9 +3,9 @@ import Svg, {Circle} from 'react-native-svg';
 
 import {useTheme} from '../src/theme';
 
-/** A ring filled to `share`, from 0 to 1, around `children`. */
+/** A ring filled to `progress`, from 0 to 1, around `children`. */
 const ProgressRing = ({
-  share,
+  progress,
   size,
   thickness,
   color,
@@ -28,13 +28,13 @@ const ProgressRing = ({
       <View aria-hidden style={styles.ring}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={trackColor ?? colors.divider} />
-          {share > 0 && (
+          {progress > 0 && (
             <Circle
               {...circle}
               stroke={color ?? colors.primary}
               strokeLinecap="round"
               strokeDasharray={[
-                circumference * Math.min(share, 1),
+                circumference * Math.min(progress, 1),
                 circumference,
               ]}
             />

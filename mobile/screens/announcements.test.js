@@ -6,8 +6,9 @@ import TextField from '../components/fields/TextField';
 import QueryContent from '../components/QueryContent';
 import {
   advanceTime,
+  answerRating,
+  playUntilRatings,
   pressButton,
-  pressControl,
   renderPatientApp,
   startMockExercise,
 } from '../testing/patientApp';
@@ -20,12 +21,8 @@ const getLastAnnouncement = () =>
 
 const stopAndRateEffort = async () => {
   await renderPatientApp();
-  await startMockExercise();
-  await advanceTime(35000);
-  await pressButton('Pause');
-  await pressButton('Stop for now');
-  await pressControl('radio', '2 Easy');
-  await pressButton('Next');
+  await playUntilRatings();
+  await answerRating('2 Easy');
 };
 
 it('announces the end of a round', async () => {
@@ -48,8 +45,7 @@ it('announces the next question', async () => {
 
 it('announces the saved ratings with the Summary', async () => {
   await stopAndRateEffort();
-  await pressControl('radio', '0 No pain');
-  await pressButton('Next');
+  await answerRating('0 No pain');
 
   await pressButton('Skip');
 

@@ -1,11 +1,7 @@
 import Chip from '../Chip';
 import {Row} from '../layout';
 import FieldFrame from './FieldFrame';
-
-export const toggleValue = (values, value) =>
-  values.includes(value)
-    ? values.filter(other => other !== value)
-    : [...values, value];
+import {toggleValue} from '../toggleValue';
 
 /** Any of a few `options`. `value` lists the chosen ones. */
 const MultipleChoiceField = ({

@@ -6,6 +6,7 @@ import Icon from '../Icon';
 import IconButton from '../IconButton';
 import {createInputStyles} from './FieldFrame';
 
+export const SEARCH_DEBOUNCE_MS = 200;
 const MAX_SEARCH_LENGTH = 120;
 
 const SearchField = ({label, value, onChange}) => {

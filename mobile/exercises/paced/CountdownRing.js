@@ -37,7 +37,7 @@ const CountdownRing = ({
 
   return (
     <ProgressRing
-      share={(1000 * remainingSec) / durationMs}
+      progress={(1000 * remainingSec) / durationMs}
       size={size}
       thickness={size / 10}
       color={tones[tone].solid}>

@@ -2,10 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import PinView from './PinView';
+import Banner from '../../components/Banner';
 import ScreenHeader from '../../components/ScreenHeader';
 
 /** Asks for a new PIN twice, and passes it to `onSubmit` when both match. */
-const NewPinView = ({notice, error, isLoading, onSubmit, onBack}) => {
+const NewPinView = ({purposeText, error, isLoading, onSubmit, onBack}) => {
   const {t} = useTranslation();
   const [firstPin, setFirstPin] = useState(null);
   const [isMismatch, setIsMismatch] = useState(false);
@@ -31,7 +32,9 @@ const NewPinView = ({notice, error, isLoading, onSubmit, onBack}) => {
   return (
     <PinView
       header={header}
-      notice={notice}
+      notice={
+        <Banner tone="primary" icon="lock-closed" message={purposeText} />
+      }
       error={isMismatch ? {code: 'pin_mismatch'} : error}
       isLoading={isLoading}
       onSubmit={submitPin}

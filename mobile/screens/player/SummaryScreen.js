@@ -36,7 +36,7 @@ const SummaryScreen = ({navigation, route}) => {
       }>
       <Card>
         <ListRow title={t('common.tabs.today')} subtitle={minutesText} />
-        <ProgressBar share={totalSec && doneSec / totalSec} />
+        <ProgressBar progress={totalSec && doneSec / totalSec} />
       </Card>
       <UploadStatus sessionId={session.id} />
     </SummaryView>

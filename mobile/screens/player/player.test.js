@@ -10,8 +10,10 @@ import {
 import {buildVideoResponse, createFakeFiles} from '../../testing/fakeFiles';
 import {
   advanceTime,
+  playUntilRatings,
   pressButton,
   pressControl,
+  rateSession,
   renderPatientApp,
   startMockExercise,
 } from '../../testing/patientApp';
@@ -20,21 +22,6 @@ jest.useFakeTimers();
 
 const listStoredValues = (storage, area) =>
   openAccountStore(storage, 'patient-1', area).listValues();
-
-const playUntilRatings = async () => {
-  await startMockExercise();
-  await advanceTime(35000);
-  await pressButton('Pause');
-  await pressButton('Stop for now');
-};
-
-const rateSession = async () => {
-  await pressControl('radio', '2 Easy');
-  await pressButton('Next');
-  await pressControl('radio', '0 No pain');
-  await pressButton('Next');
-  await pressButton('Skip');
-};
 
 it('counts down and checkpoints without rendering the exercise', async () => {
   await renderPatientApp();

@@ -110,8 +110,8 @@ export const useCancelJob = () => useJobMutation(jobsApi.cancelJob);
 export const useAcknowledgeResult = () =>
   useJobMutation(jobsApi.acknowledgeResult).mutate;
 
-/** Returns `takeResult(job)`, which returns {draft, isPainful} for a done job. */
-export const useTakeResult = () => {
+/** Returns `consumeResult(job)`, which returns {draft, isPainful} for a done job. */
+export const useConsumeResult = () => {
   const acknowledgeResult = useAcknowledgeResult();
   return job => {
     // Any other result stays pending until it is rated, in case the app closes.

@@ -6,7 +6,7 @@ import {METRICS, scaleMetric} from '../therapy/metrics';
 
 const createFormatters = language => {
   const {t} = getTranslator(language);
-  const localize = date => moment(date).locale(language);
+  const localizeDate = date => moment(date).locale(language);
   const numberFormats = [0, 1, 2].map(
     digitCount =>
       new Intl.NumberFormat(LANGUAGES[language].tag, {
@@ -30,14 +30,14 @@ const createFormatters = language => {
     formatScaledMetric,
     formatMetric: (name, storedValue) =>
       formatScaledMetric(name, scaleMetric(name, storedValue)),
-    formatDate: date => localize(date).format(t('common.formats.date')),
+    formatDate: date => localizeDate(date).format(t('common.formats.date')),
     formatShortDate: date =>
-      localize(date).format(t('common.formats.shortDate')),
-    formatTime: date => localize(date).format('LT'),
-    formatWeekday: date => localize(date).format('dddd'),
+      localizeDate(date).format(t('common.formats.shortDate')),
+    formatTime: date => localizeDate(date).format('LT'),
+    formatWeekday: date => localizeDate(date).format('dddd'),
     /** `weekdayIndex` is 0 for Monday. */
     formatShortWeekday: weekdayIndex =>
-      localize()
+      localizeDate()
         .isoWeekday(weekdayIndex + 1)
         .format('ddd')
         .replace('.', ''),

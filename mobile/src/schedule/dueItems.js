@@ -1,3 +1,5 @@
+import {sum} from 'd3-array';
+
 import {getLocalDate, getWeekdayIndex} from './dates';
 
 export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
@@ -6,6 +8,13 @@ export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 export const countWeekdaySessions = (sessionsPerWeek, weekdayIndex) =>
   Math.ceil(((weekdayIndex + 1) * sessionsPerWeek) / 7) -
   Math.ceil((weekdayIndex * sessionsPerWeek) / 7);
+
+export const computeWeekdayMinutes = (planItems, weekdayIndex) =>
+  sum(
+    planItems,
+    item =>
+      countWeekdaySessions(item.sessionsPerWeek, weekdayIndex) * item.minutes,
+  );
 
 export const isPublishDay = (plan, localDate) =>
   getLocalDate(plan.createdAt) === localDate;

@@ -11,7 +11,7 @@ import {useToast} from '../../../src/context/ToastContext';
 import {
   useCancelJob,
   useJob,
-  useTakeResult,
+  useConsumeResult,
 } from '../../../src/hooks/headsetJobs';
 import {needsRatings} from '../../../src/therapy/headsetJobs';
 
@@ -27,13 +27,13 @@ const JobView = ({
   const {t} = useTranslation();
   const showToast = useToast();
   const {data: job, isError} = useJob(initialJob);
-  const takeResult = useTakeResult();
+  const consumeResult = useConsumeResult();
   // Owned here, because a live event can replace the view that cancels before its response arrives.
   const cancelJob = useCancelJob();
   const isDone = job.state === 'done';
 
   const handleResult = useEffectEvent(() => {
-    const result = takeResult(job);
+    const result = consumeResult(job);
     if (needsRatings(job)) {
       onResult(result);
     } else {

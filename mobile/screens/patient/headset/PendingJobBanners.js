@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import Banner from '../../../components/Banner';
-import {usePendingJobs, useTakeResult} from '../../../src/hooks/headsetJobs';
+import {usePendingJobs, useConsumeResult} from '../../../src/hooks/headsetJobs';
 import {buildJobAssignment, isJobOpen} from '../../../src/therapy/headsetJobs';
 
 /**
@@ -12,7 +12,7 @@ import {buildJobAssignment, isJobOpen} from '../../../src/therapy/headsetJobs';
 const PendingJobBanners = ({profile, sessions = [], onResume, onResult}) => {
   const {t} = useTranslation();
   const {data: jobs = []} = usePendingJobs({patientId: profile.id});
-  const takeResult = useTakeResult();
+  const consumeResult = useConsumeResult();
 
   const openJob = job =>
     isJobOpen(job)
@@ -20,7 +20,7 @@ const PendingJobBanners = ({profile, sessions = [], onResume, onResult}) => {
           assignment: buildJobAssignment(job, profile),
           initialJob: job,
         })
-      : onResult(takeResult(job));
+      : onResult(consumeResult(job));
 
   return jobs
     .filter(job => !sessions.some(session => session.id === job.id))

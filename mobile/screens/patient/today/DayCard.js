@@ -23,7 +23,7 @@ const DayCard = ({today, goal, onStart}) => {
       <View style={styles.summary}>
         {!isCramped && (
           <ProgressRing
-            share={doneSec / (doneSec + remainingSec)}
+            progress={doneSec / (doneSec + remainingSec)}
             size={96}
             thickness={10}
             color={colors.accent}

@@ -14,11 +14,12 @@ import {useCatalogue} from '../../../src/hooks/catalogue';
 import {useTheme} from '../../../src/theme';
 import {convertToRemainingMinutes} from '../../../src/therapy/sessions';
 import ListenButton from '../ListenButton';
-import BodySideCard, {describeBodySide} from './BodySideCard';
+import BodySideCard from './BodySideCard';
 import InstructionVideo from './InstructionVideo';
 import RestWarning from './RestWarning';
 import StepList from './StepList';
 import {useHasTwoColumns} from '../../../components/useHasTwoColumns';
+import {describeBodySide} from '../../../src/therapy/bodySide';
 
 /**
  * Explains an `assignment`: {profile, planItem, level, durationSec}.

@@ -73,7 +73,7 @@ const RatingsView = ({draft, profile, isPainful = false, onSaved}) => {
         })}>
         {questions.map((name, index) => (
           <Column key={name} fill>
-            <ProgressBar share={index <= questionIndex ? 1 : 0} />
+            <ProgressBar progress={index <= questionIndex ? 1 : 0} />
           </Column>
         ))}
       </Row>

@@ -32,7 +32,7 @@ const Countdown = ({onEnd}) => {
   return (
     <Column gap={24} fill isCentered style={styles.container}>
       <ProgressRing
-        share={remainingSec / COUNTDOWN_SEC}
+        progress={remainingSec / COUNTDOWN_SEC}
         size={isShort ? 140 : 200}
         thickness={16}>
         <AppText variant="display">{remainingSec}</AppText>

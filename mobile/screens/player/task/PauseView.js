@@ -52,7 +52,7 @@ const PauseView = ({assignment, player}) => {
           <PictureTile name="hot-beverage" size={96} isRound />
         ) : (
           <ProgressRing
-            share={progress.durationSec / assignment.durationSec}
+            progress={progress.durationSec / assignment.durationSec}
             size={(isShort ? 176 : 200) * textScale}
             thickness={16}>
             <AppText variant="display">{doneMinutes}</AppText>

@@ -37,7 +37,7 @@ const RemainingTime = ({elapsedSec, durationSec}) => {
 };
 
 const ElapsedBar = ({elapsedSec, durationSec}) => (
-  <ProgressBar share={useObservedValue(elapsedSec) / durationSec} />
+  <ProgressBar progress={useObservedValue(elapsedSec) / durationSec} />
 );
 
 const RepetitionCount = ({tally, exerciseId, style}) => {

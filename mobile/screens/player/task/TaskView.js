@@ -18,7 +18,7 @@ const TaskView = ({assignment, onCheckpoint, onFinish}) => {
   const player = usePlayer({rules, durationSec, onCheckpoint, onFinish});
   const [area, onAreaLayout] = useLayoutSize();
   const {phase} = player;
-  const isCovered = phase === 'paused' || phase === 'resting';
+  const hasOverlay = phase === 'paused' || phase === 'resting';
   useBackAction(player.pause);
 
   // Observes every touch without claiming it from the exercise.
@@ -29,7 +29,7 @@ const TaskView = ({assignment, onCheckpoint, onFinish}) => {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isCovered} style={styles.fill}>
+      <View aria-hidden={hasOverlay} style={styles.fill}>
         <Screen
           isScrollable={false}
           isFullWidth
@@ -52,7 +52,7 @@ const TaskView = ({assignment, onCheckpoint, onFinish}) => {
           </View>
         </Screen>
       </View>
-      {isCovered && (
+      {hasOverlay && (
         <View style={StyleSheet.absoluteFill}>
           {phase === 'paused' ? (
             <PauseView assignment={assignment} player={player} />

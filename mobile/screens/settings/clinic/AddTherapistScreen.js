@@ -3,11 +3,11 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
-import FormScreen from './FormScreen';
 import Card from '../../../components/Card';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import FormField from '../../../components/fields/FormField';
 import SwitchField from '../../../components/fields/SwitchField';
+import FormScreen from '../../../components/FormScreen';
 import {useToast} from '../../../src/context/ToastContext';
 import {useInviteTherapist} from '../../../src/hooks/therapists';
 import {LANGUAGE_OPTIONS} from '../../../src/locales';

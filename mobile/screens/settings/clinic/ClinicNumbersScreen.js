@@ -3,10 +3,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
-import FormScreen from './FormScreen';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
 import FormField from '../../../components/fields/FormField';
+import FormScreen from '../../../components/FormScreen';
 import {useAccount} from '../../../src/context/DeviceContext';
 import {useToast} from '../../../src/context/ToastContext';
 import {useUpdateClinic} from '../../../src/hooks/clinic';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import ConfirmDialog from '../../../components/ConfirmDialog';
+import ActionDialog from '../../../components/ActionDialog';
 import PickerField from '../../../components/fields/PickerField';
 import {useAccount} from '../../../src/context/DeviceContext';
 import {useToast} from '../../../src/context/ToastContext';
@@ -13,42 +13,29 @@ import {
   useUpdateTherapist,
 } from '../../../src/hooks/therapists';
 
-const ActionDialog = ({
-  actionName,
-  therapist,
-  mutation,
-  variables,
-  onClose,
-  ...dialogProps
-}) => {
+const TherapistActionDialog = ({actionName, therapist, ...dialogProps}) => {
   const {t} = useTranslation();
   const showToast = useToast();
-  const getText = key =>
-    t(`clinic.actions.${actionName}.${key}`, {
-      name: therapist.displayName,
-      email: therapist.email,
-    });
+  const keyPrefix = `clinic.actions.${actionName}`;
+  const textValues = {name: therapist.displayName, email: therapist.email};
 
   const reportSuccess = () => {
-    showToast(getText('done'));
-    onClose();
+    showToast(t(`${keyPrefix}.done`, textValues));
+    dialogProps.onClose();
   };
 
   return (
-    <ConfirmDialog
-      title={getText('title')}
-      message={getText('message')}
-      confirmLabel={getText('label')}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate(variables, {onSuccess: reportSuccess})}
-      onClose={onClose}
+    <ActionDialog
       {...dialogProps}
+      keyPrefix={keyPrefix}
+      textValues={textValues}
+      onSuccess={reportSuccess}
     />
   );
 };
 
 export const ResendCodeDialog = props => (
-  <ActionDialog
+  <TherapistActionDialog
     {...props}
     actionName="resendCode"
     mutation={useResendSetupCode(props.therapist.id)}
@@ -56,7 +43,7 @@ export const ResendCodeDialog = props => (
 );
 
 export const PromoteDialog = props => (
-  <ActionDialog
+  <TherapistActionDialog
     {...props}
     actionName="promote"
     mutation={useUpdateTherapist(props.therapist.id)}
@@ -65,7 +52,7 @@ export const PromoteDialog = props => (
 );
 
 export const DemoteDialog = props => (
-  <ActionDialog
+  <TherapistActionDialog
     {...props}
     actionName="demote"
     mutation={useUpdateTherapist(props.therapist.id)}
@@ -82,7 +69,7 @@ export const DeactivateDialog = ({therapist, onClose}) => {
     .map(({id, displayName}) => ({value: id, label: displayName}));
 
   return (
-    <ActionDialog
+    <TherapistActionDialog
       therapist={therapist}
       actionName="deactivate"
       mutation={useDeactivateTherapist(therapist.id)}
@@ -99,12 +86,12 @@ export const DeactivateDialog = ({therapist, onClose}) => {
           onChange={setSuccessorId}
         />
       )}
-    </ActionDialog>
+    </TherapistActionDialog>
   );
 };
 
 export const ReactivateDialog = props => (
-  <ActionDialog
+  <TherapistActionDialog
     {...props}
     actionName="reactivate"
     mutation={useReactivateTherapist(props.therapist.id)}

@@ -64,7 +64,7 @@ const AssessmentForm = ({patient, draftName, draft, onSaved, onBack}) => {
         })}
         onBack={onBack}
       />
-      <ProgressBar share={scoredCount / domains.length} />
+      <ProgressBar progress={scoredCount / domains.length} />
     </>
   );
   const footer = (

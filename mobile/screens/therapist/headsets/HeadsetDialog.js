@@ -4,7 +4,7 @@ import {ACTION_ICONS, listAdminActions} from './actions';
 import LabelDialog from './LabelDialog';
 import LendDialog from './LendDialog';
 import PairingDialog from './PairingDialog';
-import ConfirmDialog from '../../../components/ConfirmDialog';
+import ActionDialog from '../../../components/ActionDialog';
 import MenuDialog from '../../../components/MenuDialog';
 import {
   useCreateHeadset,
@@ -65,35 +65,21 @@ const RenameDialog = ({headset, onClose}) => {
   );
 };
 
-const ActionDialog = ({
-  name,
-  headset,
-  mutation,
-  isDestructive,
-  onClose,
-  onSuccess = onClose,
-}) => {
-  const {t} = useTranslation();
-  const keyPrefix = `headsets.actions.${name}`;
-  return (
-    <ConfirmDialog
-      title={t(`${keyPrefix}.title`, {label: headset.label})}
-      message={t(`${keyPrefix}.message`)}
-      confirmLabel={t(`${keyPrefix}.label`)}
-      isDestructive={isDestructive}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate(headset.id, {onSuccess})}
-      onClose={onClose}
-    />
-  );
-};
+const HeadsetActionDialog = ({name, headset, ...dialogProps}) => (
+  <ActionDialog
+    {...dialogProps}
+    keyPrefix={`headsets.actions.${name}`}
+    textValues={{label: headset.label}}
+    variables={headset.id}
+  />
+);
 
 const ReturnDialog = props => (
-  <ActionDialog {...props} mutation={useReturnHeadset()} />
+  <HeadsetActionDialog {...props} mutation={useReturnHeadset()} />
 );
 
 const RenewDialog = props => (
-  <ActionDialog
+  <HeadsetActionDialog
     {...props}
     mutation={useRenewPairingCode()}
     onSuccess={headset => props.onOpen('code', headset)}
@@ -101,7 +87,7 @@ const RenewDialog = props => (
 );
 
 const RevokeDialog = props => (
-  <ActionDialog {...props} mutation={useRevokeHeadset()} isDestructive />
+  <HeadsetActionDialog {...props} mutation={useRevokeHeadset()} isDestructive />
 );
 
 const DIALOGS = {

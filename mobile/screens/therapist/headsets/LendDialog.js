@@ -7,7 +7,9 @@ import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import Dialog from '../../../components/Dialog';
-import SearchField from '../../../components/fields/SearchField';
+import SearchField, {
+  SEARCH_DEBOUNCE_MS,
+} from '../../../components/fields/SearchField';
 import Icon from '../../../components/Icon';
 import {Column} from '../../../components/layout';
 import ListRow from '../../../components/ListRow';
@@ -17,7 +19,6 @@ import {useLendHeadset} from '../../../src/hooks/headsets';
 import {usePatients} from '../../../src/hooks/patients';
 import {useFormat} from '../../../src/locales/useFormat';
 
-const SEARCH_DEBOUNCE_MS = 200;
 const MAX_ROW_COUNT = 5;
 
 const PatientSearch = ({onSelect}) => {

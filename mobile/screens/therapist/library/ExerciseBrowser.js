@@ -3,15 +3,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import LibraryCard, {DEVICE_ICONS} from './LibraryCard';
+import LibraryCard from './LibraryCard';
 import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import EmptyState from '../../../components/EmptyState';
-import {toggleValue} from '../../../components/fields/MultipleChoiceField';
 import {Row, Spacer} from '../../../components/layout';
 import SegmentedControl from '../../../components/SegmentedControl';
+import {toggleValue} from '../../../components/toggleValue';
 import {useTheme} from '../../../src/theme';
 import {DISCIPLINES} from '../../../src/therapy/domains';
+import {DEVICE_ICONS} from '../DeviceBadge';
 
 const getColumnCount = ({isWide, isCramped}) => {
   if (isWide) {

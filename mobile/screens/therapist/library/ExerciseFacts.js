@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
-import {DEVICE_ICONS} from './LibraryCard';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
 import CardHeader from '../../../components/CardHeader';
 import {Row} from '../../../components/layout';
+import DeviceBadge from '../DeviceBadge';
 
 /** An exercise's body side, devices, method, precautions and metrics. */
 const ExerciseFacts = ({exercise}) => {
@@ -20,11 +20,7 @@ const ExerciseFacts = ({exercise}) => {
           label={t(`library.bodySides.${exercise.bodySide}`)}
         />
         {exercise.devices.map(device => (
-          <Badge
-            key={device}
-            icon={DEVICE_ICONS[device]}
-            label={t(`catalogue.devices.${device}`)}
-          />
+          <DeviceBadge key={device} device={device} />
         ))}
       </Row>
       <Card>

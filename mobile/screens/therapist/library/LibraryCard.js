@@ -8,11 +8,7 @@ import Icon from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout';
 import Picture from '../../../components/Picture';
 import {useTheme} from '../../../src/theme';
-
-export const DEVICE_ICONS = {
-  tablet: 'tablet-landscape-outline',
-  headset: 'glasses-outline',
-};
+import {DEVICE_ICONS} from '../DeviceBadge';
 
 /** An exercise in the library grid. With `isSelected` set, it is a checkbox. */
 const LibraryCard = ({exercise, isSelected, onPress}) => {

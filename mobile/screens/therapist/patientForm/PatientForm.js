@@ -1,14 +1,9 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 
-import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import DiscardGuard from '../DiscardGuard';
 import PatientFields from './PatientFields';
 import {patientSchema} from './patientSchema';
+import FormScreen from '../../../components/FormScreen';
 
 /** `onSubmit` receives all fields, and those that differ from `defaultValues`. */
 const PatientForm = ({
@@ -18,7 +13,6 @@ const PatientForm = ({
   mutation,
   onSubmit,
 }) => {
-  const navigation = useNavigation();
   const {control, handleSubmit, formState} = useForm({
     resolver: yupResolver(patientSchema),
     defaultValues,
@@ -34,30 +28,18 @@ const PatientForm = ({
     ),
   );
 
-  const footer = (
-    <>
-      <ErrorBanner
-        error={
-          Object.keys(errors).length > 0
-            ? {code: 'invalid_form'}
-            : mutation.error
-        }
-      />
-      <Button
-        label={submitLabel}
-        isLoading={mutation.isPending}
-        onPress={submitForm}
-      />
-    </>
-  );
-
   return (
-    <Screen
-      header={<ScreenHeader title={title} onBack={navigation.goBack} />}
-      footer={footer}>
+    <FormScreen
+      title={title}
+      submitLabel={submitLabel}
+      mutation={mutation}
+      error={
+        Object.keys(errors).length > 0 ? {code: 'invalid_form'} : mutation.error
+      }
+      hasChanges={isDirty}
+      onSubmit={submitForm}>
       <PatientFields control={control} />
-      <DiscardGuard hasChanges={isDirty} />
-    </Screen>
+    </FormScreen>
   );
 };
 

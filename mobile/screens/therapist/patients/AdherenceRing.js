@@ -23,7 +23,7 @@ const AdherenceRing = ({percent, isPlanNew}) => {
     percent < LOW_ADHERENCE_PERCENT && !isPlanNew ? 'warning' : 'success';
   return (
     <ProgressRing
-      share={percent / 100}
+      progress={percent / 100}
       size={54}
       thickness={5}
       color={tones[tone].solid}>

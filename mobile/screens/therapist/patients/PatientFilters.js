@@ -4,11 +4,11 @@ import {useDebouncedCallback} from 'use-debounce';
 
 import Chip from '../../../components/Chip';
 import ChipScroller from '../../../components/ChipScroller';
-import SearchField from '../../../components/fields/SearchField';
+import SearchField, {
+  SEARCH_DEBOUNCE_MS,
+} from '../../../components/fields/SearchField';
 import {Column} from '../../../components/layout';
 import {PATIENT_FILTERS, usePatientCounts} from '../../../src/hooks/patients';
-
-const SEARCH_DEBOUNCE_MS = 200;
 
 /** Holds the typed text itself, so that a keystroke does not render the list. */
 const PatientFilters = ({filter, onFilterChange, onSearchChange}) => {

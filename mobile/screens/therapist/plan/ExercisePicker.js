@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import Button from '../../../components/Button';
-import {toggleValue} from '../../../components/fields/MultipleChoiceField';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import {toggleValue} from '../../../components/toggleValue';
 import {useCatalogue} from '../../../src/hooks/catalogue';
 import {useBackAction} from '../../../src/hooks/useBackAction';
 import ExerciseBrowser from '../library/ExerciseBrowser';

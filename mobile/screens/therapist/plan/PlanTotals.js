@@ -1,4 +1,3 @@
-import {sum} from 'd3-array';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -10,7 +9,7 @@ import {useCatalogue} from '../../../src/hooks/catalogue';
 import {useFormat} from '../../../src/locales/useFormat';
 import {
   WEEKDAY_INDEXES,
-  countWeekdaySessions,
+  computeWeekdayMinutes,
 } from '../../../src/schedule/dueItems';
 import {useTheme} from '../../../src/theme';
 import {DISCIPLINES} from '../../../src/therapy/domains';
@@ -24,14 +23,14 @@ const PlanTotals = ({items, baseItems}) => {
   const catalogue = useCatalogue();
   const weeklyMinutes = computeWeeklyMinutes(items);
   const difference = weeklyMinutes - computeWeeklyMinutes(baseItems);
-  const shares = DISCIPLINES.map(discipline => ({
+  const disciplineTotals = DISCIPLINES.map(discipline => ({
     discipline,
     minutes: computeWeeklyMinutes(
       items.filter(
         item => catalogue[item.exerciseId].discipline === discipline,
       ),
     ),
-  })).filter(share => share.minutes > 0);
+  })).filter(({minutes}) => minutes > 0);
 
   return (
     <Card>
@@ -51,18 +50,18 @@ const PlanTotals = ({items, baseItems}) => {
         )}
       </Row>
       <Row gap={4} aria-hidden>
-        {shares.map(({discipline, minutes}) => (
+        {disciplineTotals.map(({discipline, minutes}) => (
           <View
             key={discipline}
             style={[
-              styles.share,
+              styles.segment,
               {flex: minutes, backgroundColor: tones[discipline].solid},
             ]}
           />
         ))}
       </Row>
       <Row gap={6} wrap>
-        {shares.map(({discipline, minutes}) => (
+        {disciplineTotals.map(({discipline, minutes}) => (
           <Badge
             key={discipline}
             tone={discipline}
@@ -77,12 +76,7 @@ const PlanTotals = ({items, baseItems}) => {
               {formatShortWeekday(index)}
             </AppText>
             <AppText variant="label">
-              {sum(
-                items,
-                item =>
-                  countWeekdaySessions(item.sessionsPerWeek, index) *
-                  item.minutes,
-              ) || '–'}
+              {computeWeekdayMinutes(items, index) || '–'}
             </AppText>
           </Column>
         ))}
@@ -91,6 +85,6 @@ const PlanTotals = ({items, baseItems}) => {
   );
 };
 
-const styles = StyleSheet.create({share: {height: 10, borderRadius: 5}});
+const styles = StyleSheet.create({segment: {height: 10, borderRadius: 5}});
 
 export default PlanTotals;

@@ -20,23 +20,23 @@ const PublishButton = ({
   const {t} = useTranslation();
   const {refetch} = usePendingRecommendations(patientId);
   const [isChecking, setIsChecking] = useState(false);
-  const [expiring, setExpiring] = useState([]);
+  const [expiringRecommendations, setExpiringRecommendations] = useState([]);
 
   const publishPlan = () => {
-    setExpiring([]);
+    setExpiringRecommendations([]);
     onPublish();
   };
 
   // Pain may have been reported since the screen opened, so the check asks the server.
   const checkAndPublish = async () => {
     setIsChecking(true);
-    const {data: pending = []} = await refetch();
+    const {data: pendingRecommendations = []} = await refetch();
     setIsChecking(false);
-    const unaccepted = pending
+    const unacceptedRecommendations = pendingRecommendations
       .filter(isPainRecommendation)
       .filter(({id}) => !acceptedIds.includes(id));
-    if (unaccepted.length > 0) {
-      setExpiring(unaccepted);
+    if (unacceptedRecommendations.length > 0) {
+      setExpiringRecommendations(unacceptedRecommendations);
     } else {
       publishPlan();
     }
@@ -49,15 +49,15 @@ const PublishButton = ({
         isLoading={isLoading || isChecking}
         onPress={checkAndPublish}
       />
-      {expiring.length > 0 && (
+      {expiringRecommendations.length > 0 && (
         <ConfirmDialog
           title={t('plan.painWarning.title')}
           message={t('plan.painWarning.message')}
           confirmLabel={t('plan.painWarning.action')}
           isDestructive
           onConfirm={publishPlan}
-          onClose={() => setExpiring([])}>
-          {expiring.map(({id, exerciseId, reason}) => (
+          onClose={() => setExpiringRecommendations([])}>
+          {expiringRecommendations.map(({id, exerciseId, reason}) => (
             <Banner
               key={id}
               tone="error"

@@ -6,7 +6,6 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import ErrorBanner from '../../../components/ErrorBanner';
-import {toggleValue} from '../../../components/fields/MultipleChoiceField';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -16,6 +15,7 @@ import {useTheme} from '../../../src/theme';
 import PrecautionsBanner from '../PrecautionsBanner';
 import AcceptButton from './AcceptButton';
 import RecommendationCard from './RecommendationCard';
+import {toggleValue} from '../../../components/toggleValue';
 
 const RecommendationList = ({patient, recommendations}) => {
   const {t} = useTranslation();
@@ -26,7 +26,7 @@ const RecommendationList = ({patient, recommendations}) => {
   const [selectedIds, setSelectedIds] = useState([]);
   const selected = recommendations.filter(({id}) => selectedIds.includes(id));
   const isEmpty = recommendations.length === 0;
-  const hasSeveral = recommendations.length > 1;
+  const hasMultiple = recommendations.length > 1;
 
   const runEngine = () =>
     engineRun.mutate(undefined, {
@@ -63,7 +63,7 @@ const RecommendationList = ({patient, recommendations}) => {
       )}
     </ScreenHeader>
   );
-  const footer = hasSeveral && (
+  const footer = hasMultiple && (
     <AcceptButton
       icon="checkmark-done"
       label={t(
@@ -107,7 +107,7 @@ const RecommendationList = ({patient, recommendations}) => {
           recommendation={recommendation}
           isSelected={selected.includes(recommendation)}
           onToggle={
-            hasSeveral
+            hasMultiple
               ? () =>
                   setSelectedIds(toggleValue(selectedIds, recommendation.id))
               : undefined
@@ -115,7 +115,7 @@ const RecommendationList = ({patient, recommendations}) => {
           onAccepted={navigation.goBack}
         />
       ))}
-      {hasSeveral && (
+      {hasMultiple && (
         <AppText variant="caption" color="secondaryText" align="center">
           {t('recommendations.expiryHint')}
         </AppText>

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 
-import Banner from '../../../components/Banner';
 import {useStartSupervision} from '../../../src/hooks/supervision';
 import NewPinView from '../../auth/NewPinView';
 
@@ -9,13 +8,7 @@ const DevicePinScreen = ({navigation, route}) => {
   const startSupervision = useStartSupervision();
   return (
     <NewPinView
-      notice={
-        <Banner
-          tone="primary"
-          icon="lock-closed"
-          message={t('supervised.pinPurpose')}
-        />
-      }
+      purposeText={t('supervised.pinPurpose')}
       error={startSupervision.error}
       isLoading={startSupervision.isPending}
       onSubmit={newPin => startSupervision.mutate({...route.params, newPin})}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import ConfirmDialog from '../../../../components/ConfirmDialog';
+import ActionDialog from '../../../../components/ActionDialog';
 import SwitchField from '../../../../components/fields/SwitchField';
 import {
   useArchivePatient,
@@ -9,34 +9,19 @@ import {
   useRestorePatient,
 } from '../../../../src/hooks/patients';
 
-const ActionDialog = ({
-  actionName,
-  patient,
-  mutation,
-  variables,
-  onClose,
-  ...dialogProps
-}) => {
-  const {t} = useTranslation();
-  const keyPrefix = `patientDetail.actions.${actionName}`;
-  return (
-    <ConfirmDialog
-      title={t(`${keyPrefix}.title`, {name: patient.displayName})}
-      message={t(`${keyPrefix}.message`)}
-      confirmLabel={t(`${keyPrefix}.label`)}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate(variables, {onSuccess: onClose})}
-      onClose={onClose}
-      {...dialogProps}
-    />
-  );
-};
+const PatientActionDialog = ({actionName, patient, ...dialogProps}) => (
+  <ActionDialog
+    {...dialogProps}
+    keyPrefix={`patientDetail.actions.${actionName}`}
+    textValues={{name: patient.displayName}}
+  />
+);
 
 export const InviteDialog = props => {
   const {t} = useTranslation();
   const [revokeDevices, setRevokeDevices] = useState(false);
   return (
-    <ActionDialog
+    <PatientActionDialog
       {...props}
       actionName="invite"
       mutation={useRegenerateInvite(props.patient.id)}
@@ -49,12 +34,12 @@ export const InviteDialog = props => {
           onChange={setRevokeDevices}
         />
       )}
-    </ActionDialog>
+    </PatientActionDialog>
   );
 };
 
 export const ArchiveDialog = props => (
-  <ActionDialog
+  <PatientActionDialog
     {...props}
     actionName="archive"
     mutation={useArchivePatient(props.patient.id)}
@@ -63,7 +48,7 @@ export const ArchiveDialog = props => (
 );
 
 export const RestoreDialog = props => (
-  <ActionDialog
+  <PatientActionDialog
     {...props}
     actionName="restore"
     mutation={useRestorePatient(props.patient.id)}

@@ -7,7 +7,7 @@ import LineChart from '../../../../components/LineChart';
 import {useFormat} from '../../../../src/locales/useFormat';
 import {useTheme} from '../../../../src/theme';
 import {buildDeviceSeries} from '../../../../src/therapy/deviceSeries';
-import DeviceBadge from '../DeviceBadge';
+import DeviceBadge from '../../DeviceBadge';
 
 const CHART_HEIGHT_DP = 160;
 

@@ -10,7 +10,7 @@ import ListRow from '../../../../components/ListRow';
 import {useCatalogue} from '../../../../src/hooks/catalogue';
 import {useFormat} from '../../../../src/locales/useFormat';
 import {convertToMinutes, isHighPain} from '../../../../src/therapy/sessions';
-import DeviceBadge from '../DeviceBadge';
+import DeviceBadge from '../../DeviceBadge';
 
 const SessionRow = ({session, isSingleLine, onPress}) => {
   const {t} = useTranslation();

@@ -1,16 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 
-import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import DiscardGuard from '../../therapist/DiscardGuard';
+import Button from './Button';
+import DiscardGuard from './DiscardGuard';
+import ErrorBanner from './ErrorBanner';
+import Screen from './Screen';
+import ScreenHeader from './ScreenHeader';
 
-/** The frame of a form. `mutation` supplies its progress and error. */
+/** The frame of a form. `mutation` supplies its progress and the default `error`. */
 const FormScreen = ({
   title,
   submitLabel,
   mutation,
+  error = mutation.error,
   hasChanges,
   onSubmit,
   children,
@@ -18,7 +19,7 @@ const FormScreen = ({
   const navigation = useNavigation();
   const footer = (
     <>
-      <ErrorBanner error={mutation.error} />
+      <ErrorBanner error={error} />
       <Button
         label={submitLabel}
         isLoading={mutation.isPending}

@@ -1,4 +1,4 @@
-import {describeBodySide} from './BodySideCard';
+import {describeBodySide} from './bodySide';
 
 it('names the stronger hand for mirror therapy', () => {
   const exercise = {

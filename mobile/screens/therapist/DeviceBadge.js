@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import Badge from '../../../components/Badge';
-import {DEVICE_ICONS} from '../library/LibraryCard';
+import Badge from '../../components/Badge';
+
+export const DEVICE_ICONS = {
+  tablet: 'tablet-landscape-outline',
+  headset: 'glasses-outline',
+};
 
 const DeviceBadge = ({device}) => {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
-import ConfirmDialog from '../../components/ConfirmDialog';
+import ConfirmDialog from './ConfirmDialog';
 
 // A back button dispatches GO_BACK, and the iOS swipe dispatches POP.
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
