@@ -19,6 +19,7 @@ import InstructionVideo from './InstructionVideo';
 import RestWarning from './RestWarning';
 import StepList from './StepList';
 import {useHasTwoColumns} from '../../../components/useHasTwoColumns';
+import {useBackAction} from '../../../src/hooks/useBackAction';
 import {describeBodySide} from '../../../src/therapy/bodySide';
 
 /**
@@ -39,6 +40,7 @@ const InstructionsView = ({
   const {isCramped} = useTheme();
   const hasTwoColumns = useHasTwoColumns();
   const [isWarningDismissed, setIsWarningDismissed] = useState(false);
+  useBackAction(onBack);
 
   if (needsRest && !isWarningDismissed) {
     return (

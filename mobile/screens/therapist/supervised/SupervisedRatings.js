@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import NoteView from './NoteView';
 import PatientAppearance from './PatientAppearance';
 import Button from '../../../components/Button';
+import {useBackAction} from '../../../src/hooks/useBackAction';
 import {useSupervisedRecord} from '../../../src/hooks/useSupervisedRecord';
 import {findPreviousSession, isLongEnough} from '../../../src/therapy/sessions';
 import RatingsView from '../../player/ratings/RatingsView';
@@ -12,6 +13,8 @@ import SummaryView from '../../player/summary/SummaryView';
 const SupervisedSummary = ({session, onClose}) => {
   const {t} = useTranslation();
   const {sessions} = useSupervisedRecord(session.patientId, session.exerciseId);
+  useBackAction(onClose);
+
   return (
     <SummaryView
       session={session}

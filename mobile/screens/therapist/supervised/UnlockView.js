@@ -8,6 +8,7 @@ import {
   useEndSupervision,
   useSignOutOfSupervision,
 } from '../../../src/hooks/supervision';
+import {useBackAction} from '../../../src/hooks/useBackAction';
 import PinView from '../../auth/PinView';
 
 const UnlockView = ({onBack}) => {
@@ -15,6 +16,7 @@ const UnlockView = ({onBack}) => {
   const endSupervision = useEndSupervision();
   const signOut = useSignOutOfSupervision();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  useBackAction(onBack);
 
   return (
     <PinView
