@@ -59,6 +59,12 @@ class Migration(migrations.Migration):
                 ("activated_at", models.DateTimeField(null=True)),
                 ("deletion_due_at", models.DateTimeField(null=True)),
                 ("last_engine_run_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("first_plan_at", models.DateTimeField(null=True)),
+                ("planned_weekly_minutes", models.PositiveIntegerField(default=0)),
+                ("last_session_at", models.DateTimeField(null=True)),
+                ("has_low_mood", models.BooleanField(default=False)),
+                ("open_pain_alert_count", models.PositiveIntegerField(default=0)),
+                ("max_open_pain", models.PositiveSmallIntegerField(null=True)),
                 (
                     "clinic",
                     models.ForeignKey(

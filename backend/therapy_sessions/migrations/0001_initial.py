@@ -8,6 +8,7 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
+        ("headsets", "0001_initial"),
         ("patients", "0001_initial"),
         ("plans", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
@@ -77,6 +78,15 @@ class Migration(migrations.Migration):
                 ("mood", models.PositiveSmallIntegerField(null=True)),
                 ("therapist_note", models.CharField(blank=True, max_length=1000)),
                 ("received_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "headset",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="headsets.headset",
+                    ),
+                ),
                 (
                     "patient",
                     models.ForeignKey(
