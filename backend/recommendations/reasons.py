@@ -1,5 +1,6 @@
 """Words a recommendation's stored evidence in the reader's language."""
 
+import math
 from collections import Counter
 from datetime import datetime
 from statistics import fmean
@@ -47,7 +48,11 @@ def _compute_figures(recommendation: Recommendation, language: str) -> dict[str,
         duration_sec_by_date = Counter[str]()
         for session in sessions:
             duration_sec_by_date[session["local_date"]] += session["duration_sec"]
-        daily_minutes = [format_number(duration_sec / 60) for duration_sec in duration_sec_by_date.values()]
+        # Rounding up would show 299 s as 5 minutes, which is not "under half of the planned 10".
+        daily_minutes = [
+            format_number(math.floor(duration_sec * 10 / 60) / 10)
+            for duration_sec in duration_sec_by_date.values()
+        ]
         return {
             "daily_minutes": format_list(daily_minutes, locale=locale),
             "planned_minutes": recommendation.current["minutes"],

@@ -17,7 +17,7 @@ def run_engine(patient):
 
 
 @pytest.fixture
-def raises(patient):
+def pending_recommendations(patient):
     """Two pending recommendations, each to raise a level from 3 to 4."""
     for item in publish_items(patient, TAPPING, MEMORY):
         SessionFactory.create_batch(3, plan_item=item)
@@ -25,14 +25,14 @@ def raises(patient):
 
 
 @pytest.fixture
-def tapping_path(raises):
-    return f"/recommendations/{raises['target-tapping']['id']}"
+def tapping_path(pending_recommendations):
+    return f"/recommendations/{pending_recommendations['target-tapping']['id']}"
 
 
-def test_list_returns_the_pending_recommendations(therapist_client, patient, raises):
+def test_list_returns_the_pending_recommendations(therapist_client, patient, pending_recommendations):
     page = therapist_client.get("/recommendations", {"patientId": patient.pk, "state": "pending"}).json()
 
-    assert {row["exerciseId"]: row for row in page["results"]} == raises
+    assert {row["exerciseId"]: row for row in page["results"]} == pending_recommendations
 
 
 def test_accepting_publishes_the_next_version(therapist_client, tapping_path):
@@ -48,8 +48,8 @@ def test_accepting_expires_the_others(therapist_client, patient, tapping_path):
     assert states == {"target-tapping": "accepted", "memory-cards": "expired"}
 
 
-def test_accepting_several_publishes_one_version(therapist_client, raises):
-    ids = [recommendation["id"] for recommendation in raises.values()]
+def test_accepting_several_publishes_one_version(therapist_client, pending_recommendations):
+    ids = [recommendation["id"] for recommendation in pending_recommendations.values()]
 
     plan = therapist_client.post("/recommendations/accept", {"ids": ids}).json()
 
@@ -66,8 +66,11 @@ def test_accepting_without_a_plan_creates_version_1(therapist_client, patient):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_accepts_create_one_version(therapist, patient, raises):
-    paths = [f"/recommendations/{recommendation['id']}/accept" for recommendation in raises.values()]
+def test_concurrent_accepts_create_one_version(therapist, patient, pending_recommendations):
+    paths = [
+        f"/recommendations/{recommendation['id']}/accept"
+        for recommendation in pending_recommendations.values()
+    ]
 
     status_codes = send_concurrently([partial(create_client(therapist).post, path) for path in paths])
 
@@ -86,11 +89,11 @@ def test_rejected_raise_does_not_return_on_the_same_evidence(therapist_client, p
     assert list(run_engine(patient)) == ["memory-cards"]
 
 
-def test_repeated_run_keeps_recommendations_that_still_hold(patient, raises):
-    assert run_engine(patient) == raises
+def test_repeated_run_keeps_recommendations_that_still_hold(patient, pending_recommendations):
+    assert run_engine(patient) == pending_recommendations
 
 
-def test_pain_replaces_a_pending_raise(patient_client, patient, raises):
+def test_pain_replaces_a_pending_raise(patient_client, patient, pending_recommendations):
     tapping_item = patient.plans.get().items.get(exercise_id="target-tapping")
 
     patient_client.post("/sessions", build_session_body(tapping_item, pain=8))
@@ -99,7 +102,7 @@ def test_pain_replaces_a_pending_raise(patient_client, patient, raises):
     assert pending.proposed == {"level": 2}
 
 
-def test_editing_one_item_resets_only_its_own_evidence(patient, raises):
+def test_editing_one_item_resets_only_its_own_evidence(patient, pending_recommendations):
     publish_items(patient, TAPPING, build_item_input(exercise_id="memory-cards", level=3, minutes=15))
 
     assert list(run_engine(patient)) == ["target-tapping"]
@@ -141,3 +144,11 @@ def test_reason_names_the_figures_in_the_language_of_the_therapist(
         SessionFactory(plan_item=item, local_date=f"2026-03-0{day}", **session_fields)
 
     assert expected_text in run_engine(patient)["target-tapping"]["reason"]
+
+
+def test_reason_does_not_round_a_short_day_up_to_half_of_the_planned_minutes(patient):
+    item = publish_item(patient, minutes=10)
+    for day in (1, 2, 3):
+        SessionFactory(plan_item=item, local_date=f"2026-03-0{day}", duration_sec=299, metrics={"score": 20})
+
+    assert "lasted 4.9, 4.9 and 4.9 minutes" in run_engine(patient)["target-tapping"]["reason"]
