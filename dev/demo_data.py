@@ -62,4 +62,4 @@ def _renew_invite_code(account: dict[str, str]) -> None:
     if patient and patient.status != PatientStatus.ARCHIVED:
         patient.invite_code = account["inviteCode"]
         patient.invite_expires_at = timezone.now() + INVITE_LIFETIME
-        patient.save()
+        patient.save(update_fields=["invite_code", "invite_expires_at"])

@@ -1,4 +1,4 @@
-"""Plays a demo patient's weeks through the real workflows, so the engine makes the recommendations."""
+"""Creates a demo patient's history through the real workflows, so the engine makes the recommendations."""
 
 from datetime import timedelta
 from random import Random
@@ -55,9 +55,9 @@ def create_history(patient: Patient, demo: DemoPatient) -> None:
             # Today stays unfinished, so that there is something to play.
             for item in plan_items[:1] if day_offset == 0 else plan_items:
                 is_painful = demo.ends_with_pain and day_offset == 1 and item.exercise_id == "reach-and-drag"
-                if is_painful or random.random() < demo.attendance * item.sessions_per_week / 7:
+                if is_painful or random.random() < demo.attendance_rate * item.sessions_per_week / 7:
                     score = min(96, round(62 + day_index * 0.8 + random.uniform(-4, 4)))
-                    _play_session(
+                    _record_demo_session(
                         patient, item, score=score, pain=8 if is_painful else random.choice([0, 0, 2])
                     )
     run_engine(patient=patient)
@@ -81,7 +81,7 @@ def _compute_metric(name: str, score: int) -> float:
     return round(worst + (best - worst) * score / 100, 0 if isinstance(best, int) else 2)
 
 
-def _play_session(patient: Patient, item: PlanItem, *, score: int, pain: int) -> None:
+def _record_demo_session(patient: Patient, item: PlanItem, *, score: int, pain: int) -> None:
     session_input = SessionInput(
         id=uuid4(),
         plan_item_id=item.id,

@@ -13,7 +13,7 @@ class DemoPatient:
     # Practice runs from `first_day_offset` days ago to `last_day_offset` days ago.
     first_day_offset: int = 0
     last_day_offset: int = 0
-    attendance: float = 1.0
+    attendance_rate: float = 1.0
     ends_with_pain: bool = False
 
 
@@ -58,7 +58,7 @@ DEMO_PATIENTS = [
         scores={"fineMotor": 4, "upperLimb": 6},
         first_day_offset=23,
         last_day_offset=9,
-        attendance=0.7,
+        attendance_rate=0.7,
     ),
     DemoPatient(
         fields={
@@ -74,7 +74,7 @@ DEMO_PATIENTS = [
         days_since_stroke=122,
         scores={"attention": 3, "upperLimb": 2, "memory": 6},
         first_day_offset=22,
-        attendance=0.7,
+        attendance_rate=0.7,
     ),
     DemoPatient(
         fields={
