@@ -1,6 +1,5 @@
 """A patient's registered devices, and sign-in by PIN."""
 
-import hashlib
 from uuid import UUID
 
 from django.contrib.auth.hashers import check_password, make_password
@@ -14,8 +13,8 @@ from accounts.tokens import (
     publish_access_change,
     require_active_user,
 )
-from core.codes import hash_code
 from core.errors import InvalidCredentialsError, UnauthenticatedError
+from core.hashing import hash_code, hash_secret
 
 
 def register_device(*, user: User, invite_code: str, device_secret: str) -> Device:
@@ -23,14 +22,14 @@ def register_device(*, user: User, invite_code: str, device_secret: str) -> Devi
     if not device_secret:
         return Device.objects.create(user=user)
     return Device.objects.create(
-        user=user, secret_hash=_hash_secret(device_secret), invite_code_hash=hash_code(invite_code)
+        user=user, secret_hash=hash_secret(device_secret), invite_code_hash=hash_code(invite_code)
     )
 
 
 def find_unconfirmed_device(*, invite_code: str, device_secret: str) -> Device | None:
     """Return the device that redeemed `invite_code` and has made no authenticated request since."""
     return Device.objects.filter(
-        secret_hash=_hash_secret(device_secret), invite_code_hash=hash_code(invite_code), user__is_active=True
+        secret_hash=hash_secret(device_secret), invite_code_hash=hash_code(invite_code), user__is_active=True
     ).first()
 
 
@@ -45,7 +44,7 @@ def revoke_devices(user: User) -> None:
 
 
 def sign_in_with_pin(*, user_id: UUID, device_secret: str, pin: str) -> Credentials:
-    devices = Device.objects.filter(user_id=user_id, secret_hash=_hash_secret(device_secret))
+    devices = Device.objects.filter(user_id=user_id, secret_hash=hash_secret(device_secret))
     device = devices.order_by("created_at").last()
     if device is None and not User.objects.filter(id=user_id).exists():
         raise AccountDeletedError
@@ -56,8 +55,3 @@ def sign_in_with_pin(*, user_id: UUID, device_secret: str, pin: str) -> Credenti
             raise InvalidCredentialsError("invalid_pin", "pin does not match.")
     require_active_user(device.user)
     return issue_credentials(device)
-
-
-def _hash_secret(device_secret: str) -> str:
-    # The secret is long and random, so an unkeyed digest suffices and survives a new SECRET_KEY.
-    return hashlib.sha256(device_secret.encode()).hexdigest()

@@ -10,8 +10,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import AttemptCounter
-from core.codes import hash_code
 from core.errors import InvalidCredentialsError, LockedOutError
+from core.hashing import hash_code
 
 LOCKOUT_DURATION = timedelta(minutes=15)
 MAX_INDIVIDUAL_FAILURE_COUNT = 5

@@ -12,8 +12,9 @@ from accounts.mail import queue_password_code_mail
 from accounts.models import Device, PasswordCode, User
 from accounts.selectors import find_active_therapist
 from accounts.tokens import Credentials, issue_credentials
-from core.codes import generate_code, hash_code
+from core.codes import generate_code
 from core.errors import InvalidCredentialsError
+from core.hashing import hash_code
 from core.text import normalize_email
 
 SETUP_CODE_LIFETIME = timedelta(hours=72)

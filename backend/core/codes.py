@@ -2,7 +2,7 @@
 
 import re
 
-from django.utils.crypto import get_random_string, salted_hmac
+from django.utils.crypto import get_random_string
 
 CODE_LENGTH = 8
 # 0, O, 1, I and L are omitted because they look alike.
@@ -16,8 +16,3 @@ def generate_code() -> str:
 def normalize_code(typed_code: str) -> str:
     """Return `typed_code` in upper case, without whitespace, hyphens and dashes."""
     return re.sub(r"[\s\-\u2010-\u2015]", "", typed_code).upper()
-
-
-def hash_code(code: str) -> str:
-    """Return a keyed digest of a short-lived `code`. It changes when SECRET_KEY does."""
-    return salted_hmac("mendway.code", code, algorithm="sha256").hexdigest()

@@ -47,7 +47,6 @@ class PlanItemState:
     exercise_id: str
     level: int
     minutes: int
-    sessions_per_week: int
     # When the level or dose last changed, and when either last decreased. Adding the item sets both.
     changed_at: datetime
     reduced_at: datetime

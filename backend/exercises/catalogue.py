@@ -46,6 +46,10 @@ class Exercise(ExerciseSpec):
         """The video for a left affected side: a mirrored copy for a motor exercise."""
         return f"videos/{self.id}-left.mp4" if self.discipline == Discipline.MOTOR else self.video_path
 
+    @property
+    def runs_on_headset(self) -> bool:
+        return ExerciseDevice.HEADSET in self.devices
+
     def has_level(self, level: int) -> bool:
         return self.min_level <= level <= self.max_level
 

@@ -6,7 +6,7 @@ from django.db import transaction
 
 from accounts.models import User
 from core.errors import IdConflictError, InvalidFieldError
-from exercises.catalogue import CATALOGUE, ExerciseDevice
+from exercises.catalogue import CATALOGUE
 from exercises.validation import validate_level
 from headsets.events import publish_job_change
 from headsets.models import JOB_SYMBOLS, OPEN_JOB_STATES, Headset, HeadsetJob
@@ -56,8 +56,7 @@ def create_job(*, caller: User, job_input: JobInput) -> tuple[HeadsetJob, bool]:
 
 
 def _validate_device(plan_item: PlanItem) -> None:
-    runs_on_headset = ExerciseDevice.HEADSET in CATALOGUE[plan_item.exercise_id].devices
-    if not runs_on_headset or plan_item.device == PlanItemDevice.TABLET:
+    if not CATALOGUE[plan_item.exercise_id].runs_on_headset or plan_item.device == PlanItemDevice.TABLET:
         raise InvalidFieldError("planItemId", "The plan item runs only on a tablet.")
 
 

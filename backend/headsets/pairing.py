@@ -1,6 +1,5 @@
 """Pairing codes, and the tokens that a headset gets for them."""
 
-import hashlib
 import secrets
 import string
 from dataclasses import dataclass
@@ -13,6 +12,7 @@ from django.utils.crypto import get_random_string
 from accounts.lockout import AttemptLimit, limit_attempts
 from accounts.models import User
 from core.errors import ConflictError, InvalidCredentialsError, UnauthenticatedError
+from core.hashing import hash_secret
 from headsets.events import publish_headset_change
 from headsets.models import PAIRING_CODE_LENGTH, Headset, HeadsetStatus
 from headsets.services import invalidate_token, lock_headset, save_headset
@@ -55,7 +55,7 @@ def pair_headset(*, pairing_code: str) -> Pairing:
             raise InvalidCredentialsError("invalid_code", "pairingCode is unknown, used or expired.")
         headset_token = HEADSET_TOKEN_PREFIX + secrets.token_urlsafe(32)
         headset.status = HeadsetStatus.PAIRED
-        headset.token_hash = _hash_token(headset_token)
+        headset.token_hash = hash_secret(headset_token)
         headset.pairing_code = None
         headset.pairing_expires_at = None
         headset.last_seen = timezone.now()
@@ -65,7 +65,7 @@ def pair_headset(*, pairing_code: str) -> Pairing:
 
 def authenticate_headset_token(headset_token: str) -> Headset:
     """Return the headset that holds `headset_token`, and update its `last_seen`."""
-    headset = Headset.objects.filter(token_hash=_hash_token(headset_token)).first()
+    headset = Headset.objects.filter(token_hash=hash_secret(headset_token)).first()
     if headset is None:
         raise UnauthenticatedError("headset_revoked", "The headset token is unknown or revoked.")
     was_online = headset.is_online
@@ -88,8 +88,3 @@ def _generate_unused_code() -> str:
         code = get_random_string(PAIRING_CODE_LENGTH, string.digits)
         if not Headset.objects.filter(pairing_code=code).exists():
             return code
-
-
-def _hash_token(headset_token: str) -> str:
-    # The token is long and random, so an unkeyed digest suffices and survives a new SECRET_KEY.
-    return hashlib.sha256(headset_token.encode()).hexdigest()

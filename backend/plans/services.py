@@ -21,7 +21,7 @@ class PlanItemInput:
 
 
 def lock_patient_by_plan_item(*, caller: User, plan_item_id: UUID) -> tuple[Patient, PlanItem]:
-    """Return the item, of any plan version, that a body's `planItemId` names, after its locked patient."""
+    """Lock the patient who owns `plan_item_id`, in any plan version. Return the patient and the item."""
     plan_items = PlanItem.objects.select_related("plan__patient").select_for_update(of=["plan__patient"])
     try:
         plan_item = plan_items.get(build_access_filter(caller, "plan__patient"), id=plan_item_id)

@@ -82,19 +82,22 @@ def _add_sessions(patient: Patient, engine_input: EngineInput) -> EngineInput:
     if patient.last_session_at is None:
         return engine_input
     window_start = patient.last_session_at - SESSION_WINDOW
-    sessions = _load_session_records(patient.sessions.filter(started_at__gt=window_start))
+    recent_sessions = _load_session_records(patient.sessions.filter(started_at__gt=window_start))
 
-    recent_input = replace(engine_input, sessions=sessions)
+    recent_input = replace(engine_input, sessions=recent_sessions)
+    # A session that started before `window_start` can have a `local_date` up to this day.
     complete_after = window_start.date() + MAX_LOCAL_DATE_OFFSET
-    is_needed = Q()
+    older_evidence_filter = Q()
     for item in engine_input.plan_items:
         if needs_older_sessions(item, recent_input, complete_after):
             evidence_start = get_evidence_start(item, engine_input.decisions)
-            is_needed |= Q(exercise_id=item.exercise_id, received_at__gt=evidence_start)
-    if not is_needed:
+            older_evidence_filter |= Q(exercise_id=item.exercise_id, received_at__gt=evidence_start)
+    if not older_evidence_filter:
         return recent_input
-    older_sessions = _load_session_records(patient.sessions.filter(is_needed, started_at__lte=window_start))
-    return replace(engine_input, sessions=older_sessions + sessions)
+    older_sessions = _load_session_records(
+        patient.sessions.filter(older_evidence_filter, started_at__lte=window_start)
+    )
+    return replace(engine_input, sessions=older_sessions + recent_sessions)
 
 
 def _load_session_records(sessions: QuerySet[Session]) -> list[SessionRecord]:

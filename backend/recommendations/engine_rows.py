@@ -34,7 +34,7 @@ def load_engine_rows(patients: list[Patient]) -> dict[UUID, EngineRows]:
 
     def group_rows(
         records: QuerySet[Any], field_names: list[str], patient_path: str = "patient"
-    ) -> dict[UUID, list[Row]]:
+    ) -> defaultdict[UUID, list[Row]]:
         rows_by_patient = defaultdict(list)
         for row in records.filter(**{f"{patient_path}__in": patient_ids}).values(patient_path, *field_names):
             rows_by_patient[row.pop(patient_path)].append(row)

@@ -60,10 +60,14 @@ def list_patient_overviews(patient_ids: list[UUID], *, caller: User) -> list[Pat
         pending_recommendation_count=build_count_subquery(pending),
     )
     practice_by_patient = _aggregate_recent_practice(patient_ids)
-    overviews = {
-        row["id"]: row | _compute_figures(row, *practice_by_patient.get(row["id"], (0, None)))
-        for row in rows.filter(pk__in=patient_ids)
-    }
+    overviews = {}
+    for row in rows.filter(pk__in=patient_ids):
+        duration_sec, mean_effort = practice_by_patient.get(row["id"], (0, None))
+        overviews[row["id"]] = row | {
+            "recent_duration_sec": duration_sec,
+            "recent_mean_effort": mean_effort,
+            "adherence_percent": _compute_adherence_percent(duration_sec, row["planned_weekly_minutes"]),
+        }
     return [overviews[patient_id] for patient_id in patient_ids if patient_id in overviews]
 
 
@@ -91,14 +95,6 @@ def _aggregate_recent_practice(patient_ids: list[UUID]) -> dict[UUID, tuple[int,
     sessions = Session.objects.filter(patient__in=patient_ids, started_at__gt=window_start)
     rows = sessions.values_list("patient").annotate(total=Sum("duration_sec"), mean=Avg("effort"))
     return {patient_id: (duration_sec, mean_effort) for patient_id, duration_sec, mean_effort in rows}
-
-
-def _compute_figures(patient: PatientRow, duration_sec: int, mean_effort: float | None) -> PatientRow:
-    return {
-        "recent_duration_sec": duration_sec,
-        "recent_mean_effort": mean_effort,
-        "adherence_percent": _compute_adherence_percent(duration_sec, patient["planned_weekly_minutes"]),
-    }
 
 
 def _compute_adherence_percent(practised_sec: int, planned_minutes: int) -> int | None:

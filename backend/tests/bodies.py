@@ -4,6 +4,9 @@ from uuid import uuid4
 
 from django.utils import timezone
 
+# No field of any body accepts these.
+INVALID_VALUES = [None, [[]], {"\x00": {}}, "\x00", "\ud800", "x" * 5000]
+
 
 def build_patient_body(**overrides):
     return {

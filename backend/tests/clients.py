@@ -8,15 +8,23 @@ from accounts.models import Device
 from accounts.tokens import issue_credentials
 
 
+def create_access_token(user):
+    return issue_credentials(Device.objects.create(user=user)).access_token
+
+
 def create_client(user=None, *, access_token=None):
     """Return a JSON client that is signed in as `user` on a new device, or with `access_token`."""
     client = APIClient()
     client.default_format = "json"
     if user is not None:
-        access_token = issue_credentials(Device.objects.create(user=user)).access_token
+        access_token = create_access_token(user)
     if access_token is not None:
         client.credentials(HTTP_AUTHORIZATION=f"Bearer {access_token}")
     return client
+
+
+def post_text(client, path, text):
+    return client.post(path, text, content_type="application/json")
 
 
 def send_concurrently(request_senders):

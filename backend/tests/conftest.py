@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 from django.utils import timezone
 
@@ -8,6 +10,11 @@ from tests.factories import PatientFactory, TherapistFactory
 @pytest.fixture
 def therapist(db):
     return TherapistFactory()
+
+
+@pytest.fixture
+def admin(therapist):
+    return TherapistFactory(clinic=therapist.clinic, is_admin=True)
 
 
 @pytest.fixture
@@ -26,6 +33,11 @@ def therapist_client(therapist):
 
 
 @pytest.fixture
+def admin_client(admin):
+    return create_client(admin)
+
+
+@pytest.fixture
 def patient_client(patient):
     return create_client(patient.user)
 
@@ -33,3 +45,16 @@ def patient_client(patient):
 @pytest.fixture
 def advance_clock(time_machine):
     return lambda duration: time_machine.move_to(timezone.now() + duration)
+
+
+@pytest.fixture
+def capture_events(django_capture_on_commit_callbacks):
+    def run_action(action):
+        with (
+            patch("notifications.services.send_live_event") as task,
+            django_capture_on_commit_callbacks(execute=True),
+        ):
+            action()
+        return [call.args for call in task.delay.call_args_list]
+
+    return run_action

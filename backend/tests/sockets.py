@@ -6,16 +6,10 @@ from contextlib import asynccontextmanager
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
 
-from accounts.models import Device
-from accounts.tokens import issue_credentials
 from config.asgi import application
 
 RECEIVE_TIMEOUT_SEC = 10
 UNAUTHENTICATED_CLOSE = {"type": "websocket.close", "code": 4401}
-
-
-def create_access_token(user):
-    return issue_credentials(Device.objects.create(user=user)).access_token
 
 
 async def call_in_thread(function, *args, **kwargs):

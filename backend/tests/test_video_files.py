@@ -1,20 +1,17 @@
 import pytest
 from django.conf import settings
 
-from exercises.catalogue import CATALOGUE
+from exercises.videos import VIDEO_PATHS
 
 MAX_VIDEO_SIZE_BYTES = 1_000_000
-VIDEO_PATHS = sorted(
-    {path for exercise in CATALOGUE.values() for path in (exercise.video_path, exercise.left_video_path)}
-)
 
 
-@pytest.mark.parametrize("video_path", VIDEO_PATHS)
+@pytest.mark.parametrize("video_path", sorted(VIDEO_PATHS))
 def test_catalogue_video_exists_and_is_under_1_mb(video_path):
     assert (settings.MEDIA_ROOT / video_path).stat().st_size < MAX_VIDEO_SIZE_BYTES
 
 
-@pytest.mark.parametrize("video_path", VIDEO_PATHS)
+@pytest.mark.parametrize("video_path", sorted(VIDEO_PATHS))
 def test_catalogue_video_has_its_h264_header_before_its_frames(video_path):
     content = (settings.MEDIA_ROOT / video_path).read_bytes()
 

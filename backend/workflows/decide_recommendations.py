@@ -5,7 +5,7 @@ from django.db import transaction
 from accounts.models import User
 from core.errors import InvalidFieldError
 from engine.types import ProposalKind
-from exercises.catalogue import CATALOGUE, ExerciseDevice
+from exercises.catalogue import CATALOGUE
 from patients.services import lock_unarchived_patient, publish_patient_change
 from plans.models import Plan, PlanItemDevice
 from plans.services import PlanItemInput, list_active_item_inputs
@@ -52,13 +52,12 @@ def _apply_recommendation(recommendation: Recommendation, items: dict[str, PlanI
     proposed = recommendation.proposed
     match recommendation.kind:
         case ProposalKind.ADD:
-            runs_on_headset = ExerciseDevice.HEADSET in exercise.devices
             items[exercise.id] = PlanItemInput(
                 exercise_id=exercise.id,
                 sessions_per_week=proposed["sessionsPerWeek"],
                 minutes=proposed["minutes"],
                 level=proposed["level"],
-                device=PlanItemDevice.EITHER if runs_on_headset else PlanItemDevice.TABLET,
+                device=PlanItemDevice.EITHER if exercise.runs_on_headset else PlanItemDevice.TABLET,
                 requires_assistance=exercise.is_standing,
             )
         case ProposalKind.REMOVE:

@@ -22,7 +22,7 @@ def run_engine(*, patient: Patient) -> None:
 
 
 @transaction.atomic
-def run_engine_for_each(patients: QuerySet[Patient]) -> None:
+def run_engine_for_patients(patients: QuerySet[Patient]) -> None:
     """Run the engine for a few `patients`, who all stay locked until the last one is done."""
     locked_patients = list(patients.select_for_update().order_by("pk"))
     rows_by_patient = load_engine_rows(locked_patients)

@@ -9,7 +9,7 @@ from accounts.lockout import delete_expired_counters
 from patients.models import Patient
 from recommendations.selectors import list_patients_due_for_nightly_run
 from workflows.delete_patient import delete_patient_if_overdue
-from workflows.run_engine import run_engine_for_each
+from workflows.run_engine import run_engine_for_patients
 
 logger = logging.getLogger(__name__)
 
@@ -28,7 +28,7 @@ def run_nightly_engine() -> None:
 @shared_task
 def run_engine_batch(patient_ids: list[UUID]) -> None:
     """Run the engine for those of `patient_ids` who are still due, so a repeated batch does nothing."""
-    run_engine_for_each(list_patients_due_for_nightly_run().filter(pk__in=patient_ids))
+    run_engine_for_patients(list_patients_due_for_nightly_run().filter(pk__in=patient_ids))
 
 
 @shared_task

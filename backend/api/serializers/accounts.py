@@ -2,7 +2,8 @@ from django.contrib.auth.password_validation import validate_password
 from rest_framework import serializers
 
 from accounts.models import Language, Role
-from api.serializers.base import CamelCaseSerializer, CodeField
+from api.serializers.base import CamelCaseSerializer
+from api.serializers.fields import CodeField
 
 PIN_PATTERN = r"^[0-9]{4,6}$"
 

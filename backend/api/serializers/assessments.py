@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from api.serializers.base import DOMAIN_NAMES, CamelCaseSerializer, KeyedDictField
+from api.serializers.base import DOMAIN_NAMES, CamelCaseSerializer
+from api.serializers.fields import KeyedDictField
 from api.serializers.recommendations import EngineRunSerializer
 
 

@@ -1,7 +1,8 @@
 from rest_framework import serializers
 
 from api.pagination import PageQuerySerializer
-from api.serializers.base import CamelCaseSerializer, CodeField
+from api.serializers.base import CamelCaseSerializer
+from api.serializers.fields import CodeField
 from headsets.models import HeadsetStatus
 
 

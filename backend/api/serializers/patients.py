@@ -60,6 +60,12 @@ class PatientCountsSerializer(CamelCaseSerializer):
     archived = serializers.IntegerField()
 
 
+class PatientIdsSerializer(CamelCaseSerializer):
+    """Every patient of the clinic. A device erases its copy of any other patient."""
+
+    ids = serializers.ListField(child=serializers.UUIDField())
+
+
 class PatientQuerySerializer(PageQuerySerializer):
     id = serializers.UUIDField(source="patient_id", required=False)
     status = serializers.ChoiceField(PatientStatus.values, required=False)

@@ -1,13 +1,8 @@
 from rest_framework import serializers
 
 from api.pagination import PatientPageQuerySerializer
-from api.serializers.base import (
-    CamelCaseSerializer,
-    FlatListSerializer,
-    KeyedDictField,
-    NumberField,
-    OffsetDateTimeField,
-)
+from api.serializers.base import CamelCaseSerializer, FlatListSerializer
+from api.serializers.fields import KeyedDictField, NumberField, OffsetDateTimeField
 from exercises.catalogue import CATALOGUE, ExerciseDevice
 from therapy_sessions.models import MAX_SESSION_DURATION_SEC, MIN_SESSION_DURATION_SEC
 

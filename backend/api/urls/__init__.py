@@ -1,11 +1,15 @@
-from api.urls import clinic, headsets, records, self_service, therapy
+from django.urls import path
+
+from api.urls import accounts, clinic, headsets, patients, therapy
+from api.views.health import HealthView
 
 urlpatterns = [
-    *therapy.urlpatterns,
+    path("health", HealthView.as_view()),
+    *accounts.urlpatterns,
     *clinic.urlpatterns,
     *headsets.urlpatterns,
-    *records.urlpatterns,
-    *self_service.urlpatterns,
+    *patients.urlpatterns,
+    *therapy.urlpatterns,
 ]
 
 handler400 = "api.errors.handle_bad_request"

@@ -1,9 +1,8 @@
 from django.urls import path
 
-from api.views import auth, clinic
+from api.views import clinic
 
 urlpatterns = [
-    path("auth/password/code", auth.PasswordCodeView.as_view()),
     path("clinic", clinic.ClinicView.as_view()),
     path("therapists", clinic.TherapistListView.as_view()),
     path("therapists/<uuid:therapist_id>", clinic.TherapistDetailView.as_view()),

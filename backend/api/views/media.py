@@ -1,26 +1,20 @@
-from typing import Any
-
 from django.http import HttpResponse, HttpResponseBase
 from django.utils.cache import get_conditional_response
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from api.byte_ranges import parse_byte_range
 from api.permissions import IsUser
+from api.views.base import FileView
 from exercises.videos import Video, get_video, read_video
 
 VIDEO_CONTENT_TYPE = "video/mp4"
 
 
-class VideoView(APIView):
+class VideoView(FileView):
     permission_classes = [IsUser]
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # Only errors are JSON, so `Accept: video/*` must not get 406.
-        return super().perform_content_negotiation(request, force=True)
 
     @extend_schema(
         operation_id="getVideo",

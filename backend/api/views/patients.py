@@ -13,13 +13,14 @@ from api.serializers.patients import (
     NewInviteSerializer,
     NewPatientSerializer,
     PatientCountsSerializer,
+    PatientIdsSerializer,
     PatientQuerySerializer,
     PatientSerializer,
     PatientUpdateSerializer,
 )
 from api.views.base import get_creation_status
 from patients.invites import regenerate_invite
-from patients.selectors import get_patient
+from patients.selectors import get_patient, list_patients
 from patients.services import create_patient, update_patient
 from reports.patient_overview import (
     count_patients,
@@ -66,6 +67,15 @@ class PatientCountsView(APIView):
     @extend_schema(operation_id="countPatients", responses=PatientCountsSerializer)
     def get(self, request: Request) -> Response:
         return Response(PatientCountsSerializer(count_patients(caller=get_caller(request))).data)
+
+
+class PatientIdsView(APIView):
+    permission_classes = [IsTherapist]
+
+    @extend_schema(operation_id="listPatientIds", responses=PatientIdsSerializer)
+    def get(self, request: Request) -> Response:
+        patient_ids = list_patients(caller=get_caller(request)).values_list("pk", flat=True)
+        return Response(PatientIdsSerializer({"ids": patient_ids}).data)
 
 
 class PatientDetailView(APIView):

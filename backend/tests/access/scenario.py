@@ -7,9 +7,9 @@ from django.utils import timezone
 
 from headsets.job_states import start_next_job
 from headsets.services import lend_headset
+from tests.clients import create_access_token
 from tests.factories import PatientFactory, SessionFactory, TherapistFactory
 from tests.headsets.builders import create_pairing, publish_headset_item, queue_job
-from tests.sockets import create_access_token
 from therapy_sessions.pain_alerts import acknowledge_pain_alert
 from workflows.record_session import record_pain
 from workflows.submit_assessment import submit_assessment

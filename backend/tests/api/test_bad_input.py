@@ -4,10 +4,15 @@ import json
 
 import pytest
 
-from tests.bodies import build_pain_alert_body, build_patient_body, build_plan_body, build_session_body
+from tests.bodies import (
+    INVALID_VALUES,
+    build_pain_alert_body,
+    build_patient_body,
+    build_plan_body,
+    build_session_body,
+)
+from tests.clients import post_text
 from tests.factories import publish_item
-
-INVALID_VALUES = [None, [[]], {"\x00": {}}, "\x00", "\ud800", "x" * 5000]
 
 
 @pytest.fixture
@@ -28,10 +33,6 @@ def valid_bodies(patient):
         "/sessions": build_session_body(plan_item),
         "/pain-alerts": build_pain_alert_body(plan_item),
     }
-
-
-def post_text(client, path, text):
-    return client.post(path, text, content_type="application/json")
 
 
 @pytest.mark.parametrize("invalid_value", INVALID_VALUES, ids=lambda value: ascii(value)[:12])

@@ -5,7 +5,6 @@ from django.apps import apps
 from django.utils import timezone
 
 from notifications.models import PendingMail
-from notifications.tasks import send_live_event
 from patients.models import Patient
 from tests.bodies import build_session_body
 from tests.clients import create_client
@@ -58,13 +57,9 @@ def test_device_of_a_deleted_patient_gets_account_deleted(patient, patient_clien
 
 
 def test_deletion_notifies_the_sockets_of_the_patient_and_the_clinic(
-    patient, therapist_client, monkeypatch, django_capture_on_commit_callbacks
+    patient, therapist_client, capture_events
 ):
-    events = []
-    monkeypatch.setattr(send_live_event, "delay", lambda *event, **options: events.append(event))
-
-    with django_capture_on_commit_callbacks(execute=True):
-        therapist_client.delete(f"/patients/{patient.pk}")
+    events = capture_events(lambda: therapist_client.delete(f"/patients/{patient.pk}"))
 
     assert ([f"user.{patient.pk}"], "access.changed", str(patient.pk)) in events
     assert ([f"clinic.{patient.clinic_id}"], "patient.changed", str(patient.pk)) in events
@@ -86,12 +81,3 @@ def test_request_withdrawn_during_the_task_keeps_the_patient(patient, advance_cl
     delete_patient_if_overdue(patient=patient)
 
     assert Patient.objects.filter(pk=patient.pk).exists()
-
-
-def test_patient_ids_cover_the_clinic_including_archived_patients(therapist, patient, therapist_client):
-    archived_patient = PatientFactory(therapist=therapist, status="archived")
-    PatientFactory()
-
-    ids = therapist_client.get("/patients/ids").json()["ids"]
-
-    assert set(ids) == {str(patient.pk), str(archived_patient.pk)}

@@ -11,10 +11,15 @@ def list_patient_ids(client, **query):
     return [row["id"] for row in client.get("/patients", query).json()["results"]]
 
 
-def test_new_patient_is_invited_with_a_code_without_look_alikes(therapist_client):
+def test_new_patient_is_invited(therapist_client):
     response = therapist_client.post("/patients", build_patient_body())
 
     assert (response.status_code, response.json()["status"]) == (201, "invited")
+
+
+def test_invite_code_omits_ambiguous_characters(therapist_client):
+    response = therapist_client.post("/patients", build_patient_body())
+
     assert re.fullmatch("[2-9A-HJKMNP-Z]{8}", response.json()["inviteCode"])
 
 
@@ -115,3 +120,12 @@ def test_restoring_returns_access(therapist_client, patient, patient_client):
     therapist_client.post(f"/patients/{patient.pk}/restore")
 
     assert patient_client.get("/me").status_code == 200
+
+
+def test_patient_ids_cover_the_clinic_including_archived_patients(therapist, patient, therapist_client):
+    archived_patient = PatientFactory(therapist=therapist, status="archived")
+    PatientFactory()
+
+    ids = therapist_client.get("/patients/ids").json()["ids"]
+
+    assert set(ids) == {str(patient.pk), str(archived_patient.pk)}

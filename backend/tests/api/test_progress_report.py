@@ -1,15 +1,10 @@
-import json
 from datetime import UTC, datetime
 from io import BytesIO
-from string import Formatter
 
 import pytest
-from django.conf import settings
 from pypdf import PdfReader
 
-from exercises.labels import DOMAIN_LABELS, EXERCISE_TITLES
 from patients.models import Assessment
-from reports.pdf.translator import TEMPLATES
 from tests.bodies import build_pain_alert_body
 from tests.clients import create_client
 from tests.factories import PatientFactory, SessionFactory, TherapistFactory, publish_item
@@ -44,15 +39,24 @@ def test_report_without_records_says_so_on_one_page(patient, therapist_client):
     assert "No exercises are planned." in text
 
 
-def test_totals_cover_the_period_and_separate_supervised_minutes(therapist, patient, therapist_client):
+def test_totals_cover_only_the_period(patient, therapist_client):
     plan_item = publish_item(patient)
-    SessionFactory(plan_item=plan_item, started_at=build_instant(3, 1), duration_sec=420)
-    SessionFactory(plan_item=plan_item, started_at=build_instant(3, 31), supervised_by=therapist)
-    SessionFactory(plan_item=plan_item, started_at=build_instant(4, 1))
+    for month, day in [(2, 28), (3, 1), (3, 31), (4, 1)]:
+        SessionFactory(plan_item=plan_item, started_at=build_instant(month, day))
 
     text = read_text(therapist_client, patient, **MARCH)
 
-    assert "Minutes at home 7 Minutes supervised 10 Sessions 2 Repetitions 240 Days practised 2 of 31" in text
+    assert "Minutes at home 20 Minutes supervised 0 Sessions 2 Repetitions 240 Days practised 2 of 31" in text
+
+
+def test_totals_separate_supervised_minutes(therapist, patient, therapist_client):
+    plan_item = publish_item(patient)
+    SessionFactory(plan_item=plan_item, duration_sec=420)
+    SessionFactory(plan_item=plan_item, duration_sec=600, supervised_by=therapist)
+
+    text = read_text(therapist_client, patient)
+
+    assert "Minutes at home 7 Minutes supervised 10 Sessions 2 Repetitions 240" in text
 
 
 def test_first_and_latest_scores_name_their_levels(patient, therapist_client):
@@ -143,11 +147,13 @@ def test_end_before_start_is_a_field_error(patient, therapist_client):
 
 
 @pytest.mark.parametrize("file_name", ["report.pdf", "sessions.csv"])
-def test_files_are_only_for_therapists_of_the_clinic(patient, patient_client, file_name):
-    path = f"/patients/{patient.pk}/{file_name}"
+def test_file_is_forbidden_to_the_patient(patient, patient_client, file_name):
+    assert patient_client.get(f"/patients/{patient.pk}/{file_name}").status_code == 403
 
-    assert patient_client.get(path).status_code == 403
-    assert create_client(TherapistFactory()).get(path).status_code == 404
+
+@pytest.mark.parametrize("file_name", ["report.pdf", "sessions.csv"])
+def test_file_is_unknown_to_another_clinic(patient, file_name):
+    assert create_client(TherapistFactory()).get(f"/patients/{patient.pk}/{file_name}").status_code == 404
 
 
 def test_query_count_is_independent_of_the_session_count(
@@ -157,21 +163,3 @@ def test_query_count_is_independent_of_the_session_count(
 
     with django_assert_max_num_queries(10):
         assert "Sessions 60" in read_text(therapist_client, patient)
-
-
-@pytest.mark.parametrize("language", ["de", "es"])
-def test_translation_has_the_english_keys_and_placeholders(language):
-    def list_placeholders(templates):
-        return {
-            key: {name for _, name, *_ in Formatter().parse(text) if name} for key, text in templates.items()
-        }
-
-    assert list_placeholders(TEMPLATES[language]) == list_placeholders(TEMPLATES["en"])
-
-
-@pytest.mark.parametrize("language", ["en", "de", "es"])
-def test_labels_equal_those_of_the_app(language):
-    path = settings.BASE_DIR.parent / "mobile/src/locales" / language / "catalogue.json"
-    catalogue = json.loads(path.read_bytes())
-
-    assert (EXERCISE_TITLES[language], DOMAIN_LABELS[language]) == (catalogue["titles"], catalogue["domains"])

@@ -6,14 +6,13 @@ from channels.testing import WebsocketCommunicator
 from accounts.passwords import send_password_code
 from config.asgi import application
 from tests.bodies import build_session_body
-from tests.clients import create_client
+from tests.clients import create_access_token, create_client
 from tests.clinic.password_codes import set_password
 from tests.factories import publish_item
 from tests.sockets import (
     RECEIVE_TIMEOUT_SEC,
     UNAUTHENTICATED_CLOSE,
     call_in_thread,
-    create_access_token,
     open_authenticated_socket,
     open_socket,
     receive_output,

@@ -28,7 +28,6 @@ def build_item(**overrides):
         "exercise_id": EXERCISE_ID,
         "level": 3,
         "minutes": 10,
-        "sessions_per_week": 7,
         "changed_at": get_time(0),
         "reduced_at": get_time(0),
     }

@@ -11,7 +11,7 @@ from engine.types import EngineInput, ProposalKind, RuleId
 from exercises.catalogue import CATALOGUE
 from tests.engine.strategies import generate_engine_inputs, generate_pain_reports
 
-seeded = settings(
+deterministic_settings = settings(
     derandomize=True, max_examples=150, deadline=None, suppress_health_check=[HealthCheck.too_slow]
 )
 
@@ -22,7 +22,7 @@ def shuffle_collection(collection, random):
     return random.sample(collection, len(collection))
 
 
-@seeded
+@deterministic_settings
 @given(generate_engine_inputs())
 def test_equal_inputs_give_equal_proposals(engine_input):
     input_copy = deepcopy(engine_input)
@@ -30,7 +30,7 @@ def test_equal_inputs_give_equal_proposals(engine_input):
     assert compute_proposals(engine_input) == compute_proposals(input_copy) == compute_proposals(engine_input)
 
 
-@seeded
+@deterministic_settings
 @given(generate_engine_inputs(), st.randoms(use_true_random=True))
 def test_input_order_is_irrelevant(engine_input, random):
     shuffled_input = EngineInput(
@@ -40,7 +40,7 @@ def test_input_order_is_irrelevant(engine_input, random):
     assert compute_proposals(shuffled_input) == compute_proposals(engine_input)
 
 
-@seeded
+@deterministic_settings
 @given(generate_engine_inputs())
 def test_proposed_values_stay_in_range(engine_input):
     for proposal in compute_proposals(engine_input):
@@ -53,7 +53,7 @@ def test_proposed_values_stay_in_range(engine_input):
         assert all(value in ranges[name] for name, value in proposal.proposed.items())
 
 
-@seeded
+@deterministic_settings
 @given(generate_engine_inputs())
 def test_exercise_gets_at_most_one_proposal(engine_input):
     exercise_ids = [proposal.exercise_id for proposal in compute_proposals(engine_input)]
@@ -61,7 +61,7 @@ def test_exercise_gets_at_most_one_proposal(engine_input):
     assert len(exercise_ids) == len(set(exercise_ids))
 
 
-@seeded
+@deterministic_settings
 @given(generate_engine_inputs(min_item_count=1), st.data())
 def test_undecided_pain_always_gives_a_reduction_and_never_a_raise(engine_input, data):
     item = engine_input.plan_items[0]

@@ -2,18 +2,7 @@ import pytest
 
 from headsets.job_states import start_next_job
 from tests.clients import create_client
-from tests.factories import TherapistFactory
 from tests.headsets.builders import create_pairing, publish_headset_item, queue_job
-
-
-@pytest.fixture
-def admin(therapist):
-    return TherapistFactory(clinic=therapist.clinic, is_admin=True)
-
-
-@pytest.fixture
-def admin_client(admin):
-    return create_client(admin)
 
 
 @pytest.fixture

@@ -2,7 +2,8 @@ import json
 
 import pytest
 
-from tests.api.test_bad_input import INVALID_VALUES, post_text
+from tests.bodies import INVALID_VALUES
+from tests.clients import post_text
 from tests.headsets.builders import build_job_body
 
 

@@ -1,22 +1,5 @@
-from unittest.mock import patch
-
-import pytest
-
 from headsets.job_states import start_next_job
 from headsets.pairing import create_headset, pair_headset
-
-
-@pytest.fixture
-def capture_events(django_capture_on_commit_callbacks):
-    def run_action(action):
-        with (
-            patch("notifications.services.send_live_event") as task,
-            django_capture_on_commit_callbacks(execute=True),
-        ):
-            action()
-        return [call.args for call in task.delay.call_args_list]
-
-    return run_action
 
 
 def test_pairing_notifies_the_clinic(admin, capture_events):

@@ -21,9 +21,3 @@ class PeriodQuerySerializer(CamelCaseSerializer):
         if "start_date" in attrs and "end_date" in attrs and attrs["end_date"] < attrs["start_date"]:
             raise serializers.ValidationError({"endDate": "endDate must not be before startDate."})
         return attrs
-
-
-class PatientIdsSerializer(CamelCaseSerializer):
-    """Every patient of the clinic. A device erases its copy of any other patient."""
-
-    ids = serializers.ListField(child=serializers.UUIDField())

@@ -3,39 +3,22 @@ from uuid import UUID
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
-from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from api.permissions import IsTherapist
 from api.requests import get_caller, parse_query
-from api.serializers.records import PatientIdsSerializer, PeriodQuerySerializer
-from patients.selectors import get_patient, list_patients
+from api.serializers.reports import PeriodQuerySerializer
+from api.views.base import FileView
+from patients.selectors import get_patient
 from reports.pdf.document import render_progress_report
 from reports.period import resolve_period
 from reports.progress_report import get_progress_report
 from reports.session_export import export_sessions
 
 
-class PatientIdsView(APIView):
+class ProgressReportView(FileView):
     permission_classes = [IsTherapist]
 
-    @extend_schema(operation_id="listPatientIds", responses=PatientIdsSerializer)
-    def get(self, request: Request) -> Response:
-        patient_ids = list_patients(caller=get_caller(request)).values_list("pk", flat=True)
-        return Response(PatientIdsSerializer({"ids": patient_ids}).data)
-
-
-class PatientFileView(APIView):
-    permission_classes = [IsTherapist]
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> tuple[BaseRenderer, str]:
-        # The only renderer is for JSON, so an Accept header with the file's type would get 406.
-        return super().perform_content_negotiation(request, force=True)
-
-
-class ProgressReportView(PatientFileView):
     @extend_schema(
         operation_id="getProgressReport",
         parameters=[PeriodQuerySerializer],
@@ -49,7 +32,9 @@ class ProgressReportView(PatientFileView):
         return _build_file_response(content, "application/pdf", "report.pdf")
 
 
-class SessionExportView(PatientFileView):
+class SessionExportView(FileView):
+    permission_classes = [IsTherapist]
+
     @extend_schema(
         operation_id="exportSessions",
         parameters=[PeriodQuerySerializer],
