@@ -57,5 +57,4 @@ export const getDeviceLanguage = () =>
     .map(tag => tag.split('-')[0])
     .find(language => language in TRANSLATIONS) ?? 'en';
 
-export const formatClock = totalSec =>
-  `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
+export {formatClock} from '../../../mobile/src/locales/formatClock.js';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 
-import {useIsTablet} from './useIsTablet';
 import AppText from '../../components/AppText';
 import ProgressRing from '../../components/ProgressRing';
 import {useTheme} from '../../src/theme';
@@ -21,8 +20,8 @@ const CountdownRing = ({
   isInline = false,
   tone = 'primary',
 }) => {
-  const {tones} = useTheme();
-  const standaloneSize = useIsTablet() ? TABLET_SIZE_DP : PHONE_SIZE_DP;
+  const {tones, isTablet} = useTheme();
+  const standaloneSize = isTablet ? TABLET_SIZE_DP : PHONE_SIZE_DP;
   const size = isInline ? INLINE_SIZE_DP : standaloneSize;
   const endMs = startMs + durationMs;
   const getRemainingSec = () => Math.ceil((endMs - clock.getActiveMs()) / 1000);

@@ -1,14 +1,12 @@
 import {StyleSheet} from 'react-native';
 
-import {useIsTablet} from './useIsTablet';
 import AppText from '../../components/AppText';
 import {Row} from '../../components/layout';
 import {useTheme} from '../../src/theme';
 
 /** The word for the current phase. Its height is constant, so the figure never resizes in a set. */
 const Cue = ({text, tone, children}) => {
-  const {tones, radii} = useTheme();
-  const isTablet = useIsTablet();
+  const {tones, radii, isTablet} = useTheme();
   const shapeStyle = {
     minHeight: isTablet ? 160 : 80,
     borderRadius: radii.hero,

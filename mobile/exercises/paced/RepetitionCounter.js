@@ -2,16 +2,15 @@ import {range} from 'd3-array';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {useIsTablet} from './useIsTablet';
 import AppText from '../../components/AppText';
 import {Column, Row} from '../../components/layout';
-import {useThemedStyles} from '../../src/theme';
+import {useTheme, useThemedStyles} from '../../src/theme';
 
 /** Shows that `repetitionIndex`, from 0, of `repetitionCount` is in progress. */
 const RepetitionCounter = ({repetitionIndex, repetitionCount}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const isTablet = useIsTablet();
+  const {isTablet} = useTheme();
   return (
     <Column gap={8}>
       <AppText variant={isTablet ? 'display' : 'title'} align="center">

@@ -1,12 +1,10 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {useIsTablet} from './useIsTablet';
 import {useTheme} from '../../src/theme';
 
 /** A picture, `stage`, with a panel below it or, in a wide `area`, on the side without neglect. */
 const StageLayout = ({area, stage, children}) => {
-  const {neglectSide} = useTheme();
-  const isTablet = useIsTablet();
+  const {neglectSide, isTablet} = useTheme();
   const isSideBySide = area.width > 1.2 * area.height;
   const rowStyle = neglectSide === 'right' ? styles.reversedRow : styles.row;
 

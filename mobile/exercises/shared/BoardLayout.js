@@ -37,7 +37,7 @@ const BoardLayout = ({
   );
 };
 
-const createStyles = ({isShort, isWide, rowDirection}) =>
+const createStyles = ({isTablet, isShort, rowDirection}) =>
   StyleSheet.create({
     layout: {
       flex: 1,
@@ -50,7 +50,7 @@ const createStyles = ({isShort, isWide, rowDirection}) =>
       justifyContent: 'center',
       gap: 12,
     },
-    inset: {padding: isWide && !isShort ? 16 : 8},
+    inset: {padding: isTablet ? 16 : 8},
     board: {flex: 1},
   });
 

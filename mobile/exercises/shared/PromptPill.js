@@ -18,14 +18,14 @@ const PromptPill = ({picture, children}) => {
   );
 };
 
-const createStyles = ({colors, radii, isShort, isWide, rowDirection}) =>
+const createStyles = ({colors, radii, isShort, isTablet, rowDirection}) =>
   StyleSheet.create({
     pill: {
       flexDirection: isShort ? 'column' : rowDirection,
       alignItems: 'center',
       gap: 8,
       maxWidth: '100%',
-      paddingHorizontal: isWide && !isShort ? 24 : 14,
+      paddingHorizontal: isTablet ? 24 : 14,
       paddingVertical: 8,
       borderRadius: radii.card,
       backgroundColor: colors.surface,

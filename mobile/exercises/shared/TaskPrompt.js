@@ -3,10 +3,10 @@ import {useTheme} from '../../src/theme';
 
 /** The one short sentence that says what to do now. It is centred, so neglect does not hide it. */
 const TaskPrompt = ({children}) => {
-  const {isWide, isShort} = useTheme();
+  const {isTablet} = useTheme();
   return (
     <AppText
-      variant={isWide && !isShort ? 'subtitle' : 'heading'}
+      variant={isTablet ? 'subtitle' : 'heading'}
       align="center"
       aria-live="polite">
       {children}

@@ -58,9 +58,9 @@ const NamingCues = ({word, cue, tone, isCompact}) => {
   );
 };
 
-const createStyles = ({isWide, isShort}) =>
+const createStyles = ({isTablet}) =>
   StyleSheet.create({
-    letters: {height: isWide && !isShort ? 56 : 42},
+    letters: {height: isTablet ? 56 : 42},
     compactMeaning: {height: 60},
   });
 

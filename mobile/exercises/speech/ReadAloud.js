@@ -66,10 +66,10 @@ const ReadAloud = props => {
   );
 };
 
-const createStyles = ({isWide, isShort}) =>
+const createStyles = ({isTablet}) =>
   StyleSheet.create({
     scene: {flex: 1},
-    text: {flex: 1, margin: isWide && !isShort ? 28 : 8},
+    text: {flex: 1, margin: isTablet ? 28 : 8},
   });
 
 export default ReadAloud;

@@ -2,6 +2,7 @@ import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
 import {LANGUAGES, getTranslator} from '.';
+import {formatClock} from './formatClock';
 import {METRICS, scaleMetric} from '../therapy/metrics';
 
 const createFormatters = language => {
@@ -41,9 +42,7 @@ const createFormatters = language => {
         .isoWeekday(weekdayIndex + 1)
         .format('ddd')
         .replace('.', ''),
-    /** Formats seconds as m:ss. */
-    formatClock: totalSec =>
-      `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`,
+    formatClock,
     formatError: error =>
       t([`errors.${error.code}`, 'errors.unknown'], {
         count: Math.ceil((error.retryAfter ?? 0) / 60),

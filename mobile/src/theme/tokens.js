@@ -62,22 +62,25 @@ const buildTypography = (audience, textScale) => {
   };
 };
 
-const getControlHeights = ({audience, isWide, isShort}) => {
+const getControlHeights = (audience, isTablet) => {
   if (audience === 'therapist') {
     return {controlHeight: 48, secondaryControlHeight: 48};
   }
-  return isWide && !isShort
+  return isTablet
     ? {controlHeight: 76, secondaryControlHeight: 64}
     : {controlHeight: 64, secondaryControlHeight: 56};
 };
 
 export const buildTheme = options => {
-  const {isDark, audience, textScale, isWide} = options;
+  const {isDark, audience, textScale, isWide, isShort} = options;
+  // A phone in landscape is wide too.
+  const isTablet = isWide && !isShort;
   const colors = isDark ? darkColors : lightColors;
   const tones = isDark ? darkTones : lightTones;
   return {
     ...options,
     isPatient: audience === 'patient',
+    isTablet,
     colors,
     tones,
     /** Returns the foreground of the tone `name`, or else the colour `name`. */
@@ -85,7 +88,7 @@ export const buildTheme = options => {
     typography: buildTypography(audience, textScale),
     radii: {field: 12, card: 16, hero: 24, full: 999},
     gutter: audience === 'patient' || isWide ? 20 : 16,
-    ...getControlHeights(options),
+    ...getControlHeights(audience, isTablet),
     ...(options.neglectSide === 'left' ? RIGHT_ALIGNMENT : LEFT_ALIGNMENT),
   };
 };
