@@ -8,7 +8,11 @@ export const computeDistance = (from, to) => {
 
 export const computePathLength = points => sum(pairs(points, computeDistance));
 
+/** Runs in every frame of a drag, so it avoids Math.hypot, which allocates. */
 export const isInsideCircle = (point, circle) => {
   'worklet';
-  return computeDistance(point, circle) <= circle.diameter / 2;
+  const offsetX = point.x - circle.x;
+  const offsetY = point.y - circle.y;
+  const radius = circle.diameter / 2;
+  return offsetX * offsetX + offsetY * offsetY <= radius * radius;
 };
