@@ -90,6 +90,10 @@
     getFingertipPosition: side => ({...getFingertipPosition(side)}),
     moveFingertip,
 
+    waitForPrompt: async text => {
+      await waitForObject(text);
+    },
+
     countDrawCalls: async () => {
       device.stereoEnabled = true;
       scene.visible = true;
@@ -148,8 +152,11 @@
           );
         }
       }
-      await waitUntil(
-        () => !getPosition(listVisibleObjects('target')[0]).equals(end),
+      // The last trial of a round is followed by a dialog, and no target.
+      await waitUntil(() =>
+        listVisibleObjects('target').every(
+          target => !getPosition(target).equals(end),
+        ),
       );
       await moveFingertip(side, REST_POSITION_M);
     },

@@ -70,7 +70,7 @@ export const createViewer = async client => {
     onExit: () => xr.getSession().end(),
   });
   const groupsToRecenter = new Set();
-  const previousFrame = {timeMs: 0};
+  let previousTimeMs = 0;
 
   const requestRecenter = () => groupsToRecenter.add(stage).add(surroundings);
 
@@ -82,7 +82,7 @@ export const createViewer = async client => {
     }
   };
 
-  const renderFrame = (timeMs, frame) => {
+  const renderFrame = (timestamp, frame) => {
     // Outside a session the loop runs without a frame, and the page is shown.
     if (!frame) {
       return;
@@ -91,10 +91,10 @@ export const createViewer = async client => {
       recenterGroups(frame);
     }
     hands.update();
-    stageView.update(
-      Math.min(timeMs - previousFrame.timeMs, MAX_FRAME_DELTA_MS),
-    );
-    previousFrame.timeMs = timeMs;
+    // V8 passes an integer without allocating.
+    const timeMs = Math.round(timestamp);
+    stageView.update(Math.min(timeMs - previousTimeMs, MAX_FRAME_DELTA_MS));
+    previousTimeMs = timeMs;
     renderer.render(scene, camera);
   };
 

@@ -4,6 +4,14 @@ import {createFlatMesh} from '../scene/flatMesh';
 import {RENDER_ORDER, colors} from '../theme';
 
 const BURST_DURATION_MS = 450;
+const GROWTH_SHARE = 0.65;
+
+const renderBurst = ({ring, diameter, elapsedMs}) => {
+  const progress = elapsedMs / BURST_DURATION_MS;
+  ring.scale.setScalar(diameter * (1 + GROWTH_SHARE * progress));
+  ring.material.opacity = 1 - progress;
+  ring.visible = progress < 1;
+};
 
 /** A ring that widens and fades around a success. */
 export const createBurst = board => {
@@ -11,23 +19,19 @@ export const createBurst = board => {
     color: colors.accent,
     renderOrder: RENDER_ORDER.effect,
   });
-  ring.visible = false;
+  const burst = {ring, diameter: 1, elapsedMs: BURST_DURATION_MS};
+  renderBurst(burst);
   board.group.add(ring);
 
   return {
     showBurst: ({x, y, diameter}) => {
       ring.position.set(x, y, 0);
-      ring.scale.setScalar(diameter);
-      ring.material.opacity = 1;
-      ring.visible = true;
+      burst.diameter = diameter;
+      burst.elapsedMs = 0;
     },
     update: deltaMs => {
-      if (ring.visible) {
-        const step = deltaMs / BURST_DURATION_MS;
-        ring.scale.multiplyScalar(1 + step / 2);
-        ring.material.opacity -= step;
-        ring.visible = ring.material.opacity > 0;
-      }
+      burst.elapsedMs = Math.min(burst.elapsedMs + deltaMs, BURST_DURATION_MS);
+      renderBurst(burst);
     },
   };
 };

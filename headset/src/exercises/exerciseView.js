@@ -28,7 +28,7 @@ export const createExerciseView = context => {
   const workingHands = hands.listHands(getWorkingSide(job));
   const calibration = createCalibration({stage, workingHands});
   const header = createHeader({surface: headerSurface, player, t});
-  const tracking = {lostMs: 0};
+  let handLostMs = 0;
   let task = null;
 
   const removeTask = () => {
@@ -59,7 +59,7 @@ export const createExerciseView = context => {
       header.renderProgress();
       return;
     }
-    tracking.lostMs = 0;
+    handLostMs = 0;
     task?.pause?.();
     if (phase === 'calibration' || phase === 'resting') {
       removeTask();
@@ -67,16 +67,16 @@ export const createExerciseView = context => {
   };
 
   const observeHands = deltaMs => {
-    tracking.lostMs += deltaMs;
+    handLostMs += deltaMs;
     for (let index = 0; index < workingHands.length; index += 1) {
       if (workingHands[index].isTracked) {
-        tracking.lostMs = 0;
+        handLostMs = 0;
       }
       if (workingHands[index].hasMoved) {
         player.recordInput();
       }
     }
-    if (tracking.lostMs >= HAND_LOST_TIMEOUT_MS) {
+    if (handLostMs >= HAND_LOST_TIMEOUT_MS) {
       player.pause({isHandLost: true});
     }
   };

@@ -1,5 +1,3 @@
-import {computeDistance} from 'exercise-core';
-
 const MIN_TRAVEL_M = 0.015;
 
 /**
@@ -10,7 +8,6 @@ export const createFingerMovementDetector = bones => {
   const [wrist] = bones;
   const tips = bones.filter(({name}) => name.endsWith('tip'));
   const startOffsets = tips.map(() => ({x: 0, y: 0, z: 0}));
-  const offset = {x: 0, y: 0, z: 0};
   const detector = {hasMoved: false};
   let hasStartPose = false;
 
@@ -22,12 +19,18 @@ export const createFingerMovementDetector = bones => {
   detector.recordPose = () => {
     for (let index = 0; index < tips.length; index += 1) {
       const {position} = tips[index];
-      offset.x = position.x - wrist.position.x;
-      offset.y = position.y - wrist.position.y;
-      offset.z = position.z - wrist.position.z;
+      const start = startOffsets[index];
+      const x = position.x - wrist.position.x;
+      const y = position.y - wrist.position.y;
+      const z = position.z - wrist.position.z;
       if (!hasStartPose) {
-        Object.assign(startOffsets[index], offset);
-      } else if (computeDistance(offset, startOffsets[index]) >= MIN_TRAVEL_M) {
+        start.x = x;
+        start.y = y;
+        start.z = z;
+      }
+      const squaredTravel =
+        (x - start.x) ** 2 + (y - start.y) ** 2 + (z - start.z) ** 2;
+      if (squaredTravel >= MIN_TRAVEL_M ** 2) {
         detector.hasMoved = true;
       }
     }

@@ -6,7 +6,6 @@ import {fillCircle} from '../panels/drawing';
 import {createPanel} from '../panels/panel';
 import {drawText} from '../panels/text';
 import {createHandModel} from '../scene/handModel';
-import {HAND_SHAPES} from '../scene/handShapes';
 import {HAND_COLORS, colors, tones} from '../theme';
 
 const BOARD_BOUNDS = {
@@ -48,11 +47,9 @@ export const createMirrorGuide = ({
   wrist.rotation.set(Math.PI / 2, 0, Math.PI);
   const upright = wrist.quaternion.clone();
   let dots;
-  let shape;
 
   return {
     showSet: ({movement, repetitionCount}) => {
-      shape = HAND_SHAPES[movement];
       dots = Array.from({length: repetitionCount}, (_, index) => ({
         x: area.width / 2 + (index - (repetitionCount - 1) / 2) * DOT_PITCH_DP,
         y: DOT_Y_DP,
@@ -74,10 +71,9 @@ export const createMirrorGuide = ({
       });
     },
     markRepetition: index => checkMarks.addMark(dots[index]),
-    /** `extent` runs from 0 in the start position to 1 in the end position. */
-    showExtent: extent => {
+    showPose: pose => {
       wrist.quaternion.copy(upright);
-      right.applyShape(shape, extent);
+      right.applyPose(pose);
       left.mirrorModel(right);
     },
   };

@@ -1,12 +1,16 @@
 import {createPacedSet, getPacedPosition, mirrorTherapy} from 'exercise-core';
-import {
-  computeSmoothstep,
-  interpolateNumber,
-} from 'exercise-core/paced/figure/kinematics.js';
 
 import {createFingerMovementDetector} from './fingerMovement';
 import {createMirrorGuide} from './mirrorGuide';
 import {OPPOSITE_SIDES} from '../flow/exercises';
+
+/** Eases the extent of `pose` from the start of `step` to its end. */
+const interpolatePose = (pose, step, elapsedMs) => {
+  const {startMs, endMs, fromExtent, toExtent} = step;
+  const progress = (elapsedMs - startMs) / (endMs - startMs);
+  const share = (1 - Math.cos(Math.PI * progress)) / 2;
+  pose.extent = fromExtent + (toExtent - fromExtent) * share;
+};
 
 /**
  * Returns the task of paced hand movements, in which the stronger hand's reflection
@@ -26,9 +30,10 @@ export const createMirrorTherapy = context => {
   });
   // The running phase or rest, in milliseconds since the start of the set.
   const step = {startMs: 0, endMs: 0, fromExtent: 0, toExtent: 0};
+  const pose = {shapeName: null, extent: 0};
   let setIndex = 0;
   let set;
-  let setStartMs;
+  let elapsedMs;
   let repetitionIndex;
   let confirmedCount;
   let onStepEnd;
@@ -79,9 +84,10 @@ export const createMirrorTherapy = context => {
   };
 
   const startSet = () => {
-    setStartMs = player.getActiveMs();
-    const remainingMs = durationSec * 1000 - setStartMs;
+    const remainingMs = durationSec * 1000 - player.getActiveMs();
     set = createPacedSet(parameters, {setIndex, remainingMs});
+    pose.shapeName = set.movement;
+    elapsedMs = 0;
     repetitionIndex = 0;
     confirmedCount = 0;
     Object.assign(step, {startMs: 0, endMs: 0});
@@ -98,21 +104,19 @@ export const createMirrorTherapy = context => {
   startSet();
 
   return {
-    update: () => {
+    update: deltaMs => {
       reflection.model.mirrorModel(hand.model);
       // The hidden hand must not press anything through its reflection.
       reflection.isTracked = false;
       if (hand.isTracked) {
         detector.recordPose();
       }
-      const elapsedMs = player.getActiveMs() - setStartMs;
+      elapsedMs += deltaMs;
       if (elapsedMs >= step.endMs) {
         onStepEnd();
       }
-      const progress = computeSmoothstep(elapsedMs, step.startMs, step.endMs);
-      guide.showExtent(
-        interpolateNumber(step.fromExtent, step.toExtent, progress),
-      );
+      interpolatePose(pose, step, elapsedMs);
+      guide.showPose(pose);
     },
   };
 };

@@ -23,6 +23,7 @@ const createDisc = (board, name, renderOrder) => {
   mesh.name = name;
   board.group.add(mesh);
   return {
+    mesh,
     drawDisc: ({picture, outlineColor, dash}) =>
       redraw(context => {
         const circle = {x: size / 2, y: size / 2, diameter: size};
@@ -35,11 +36,18 @@ const createDisc = (board, name, renderOrder) => {
         });
         drawPicture(context, picture, {...circle, size: size * 0.62});
       }),
-    positionDisc: circle => {
-      mesh.position.set(circle.x, circle.y, 0);
-      mesh.scale.setScalar(circle.diameter / size);
-    },
   };
+};
+
+const positionDisc = ({mesh}, circle) => {
+  mesh.position.set(circle.x, circle.y, 0);
+  mesh.scale.setScalar(circle.diameter / DISC_SIZE_DP);
+};
+
+/** Sets `point` under the fingertip, and returns whether that is within `distance` of `board`. */
+const locateHand = (hand, board, distance, point) => {
+  board.projectPosition(hand.tip, point);
+  return hand.isTracked && point.z <= distance;
 };
 
 /** Returns the task of dragging an object to its target, on a board that fits the measured reach. */
@@ -72,7 +80,7 @@ export const createReachAndDrag = ({
   const objectDisc = createDisc(board, 'object', RENDER_ORDER.item);
   const burst = createBurst(board);
   const point = new Vector3();
-  const delay = {remainingMs: 0};
+  let remainingDelayMs = 0;
   let trial;
   let drag;
   let hand = workingHands[0];
@@ -86,32 +94,27 @@ export const createReachAndDrag = ({
   const startTrial = () => {
     trial = reachAndDrag.createTrial({level, random, area, affectedSide});
     drag = createDrag(trial);
-    targetDisc.positionDisc(trial.target);
-    objectDisc.positionDisc(trial.object);
+    positionDisc(targetDisc, trial.target);
+    positionDisc(objectDisc, trial.object);
     renderGrip();
   };
 
   const completeTrial = () => {
-    delay.remainingMs = NEXT_TRIAL_DELAY_MS;
-    objectDisc.positionDisc({...trial.target, diameter: trial.object.diameter});
+    remainingDelayMs = NEXT_TRIAL_DELAY_MS;
+    positionDisc(objectDisc, {
+      ...trial.target,
+      diameter: trial.object.diameter,
+    });
     burst.showBurst(trial.target);
     playFeedback('success', hand);
     player.recordResult({level, strokes: drag.strokes});
-  };
-
-  /** Sets `point` under the fingertip, and returns whether that is within `distance` of the board. */
-  const locateHand = (candidate, distance) => {
-    board.projectPosition(candidate.tip, point);
-    const isInRange = candidate.isTracked && point.z <= distance;
-    point.z = 0;
-    return isInRange;
   };
 
   const findHandOnObject = () => {
     for (let index = 0; index < workingHands.length; index += 1) {
       hand = workingHands[index];
       if (
-        locateHand(hand, PICK_UP_DISTANCE_M) &&
+        locateHand(hand, board, PICK_UP_DISTANCE_M, point) &&
         isInsideCircle(point, drag.object)
       ) {
         return true;
@@ -122,9 +125,12 @@ export const createReachAndDrag = ({
 
   const updateDrag = deltaMs => {
     const wasHeld = drag.isHeld;
-    if (wasHeld ? locateHand(hand, DROP_DISTANCE_M) : findHandOnObject()) {
+    const isHandInRange = wasHeld
+      ? locateHand(hand, board, DROP_DISTANCE_M, point)
+      : findHandOnObject();
+    if (isHandInRange) {
       drag.moveHand(point, deltaMs);
-      objectDisc.positionDisc(drag.object);
+      positionDisc(objectDisc, drag.object);
     } else {
       drag.dropObject();
     }
@@ -144,16 +150,20 @@ export const createReachAndDrag = ({
   return {
     update: deltaMs => {
       burst.update(deltaMs);
-      if (delay.remainingMs > 0) {
-        delay.remainingMs -= deltaMs;
-        if (delay.remainingMs <= 0) {
+      if (remainingDelayMs > 0) {
+        remainingDelayMs -= deltaMs;
+        if (remainingDelayMs <= 0) {
           startTrial();
           player.offerRest();
         }
-      } else if (drag.isPlaced) {
-        completeTrial();
-      } else {
+        return;
+      }
+      // A pause may already have dropped the object into its target.
+      if (!drag.isPlaced) {
         updateDrag(deltaMs);
+      }
+      if (drag.isPlaced) {
+        completeTrial();
       }
     },
     pause: () => {

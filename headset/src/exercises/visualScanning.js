@@ -65,8 +65,12 @@ export const createVisualScanning = ({
   board.group.add(background.mesh, itemGroup);
   const marks = createMarkLayers(board, itemCount, tone);
   const burst = createBurst(board);
-  const timer = {remainingMs: 0, onTimeout: null};
+  let timer;
   let search;
+
+  const startTimer = (durationMs, onTimeout) => {
+    timer = {remainingMs: Math.round(durationMs), onTimeout};
+  };
 
   const showText = key =>
     showPrompt({
@@ -80,13 +84,11 @@ export const createVisualScanning = ({
     board.targets = [];
     missedTargets.forEach(marks.missed.addMark);
     showText(isComplete ? 'complete' : 'missed');
-    timer.remainingMs = isComplete
-      ? NEXT_BOARD_DELAY_MS
-      : MISSED_TARGETS_DELAY_MS;
-    timer.onTimeout = () => {
+    const delayMs = isComplete ? NEXT_BOARD_DELAY_MS : MISSED_TARGETS_DELAY_MS;
+    startTimer(delayMs, () => {
       startSearch();
       player.offerRest();
-    };
+    });
     player.recordResult({type: 'board', ...search});
   };
 
@@ -100,7 +102,7 @@ export const createVisualScanning = ({
     marks.found.addMark(item);
     burst.showBurst(item);
     playFeedback('success', hand);
-    timer.remainingMs = searchTimeoutMs;
+    startTimer(searchTimeoutMs, endSearch);
     if (visualScanning.listMissedTargets(search).length === 0) {
       endSearch();
     }
@@ -147,7 +149,7 @@ export const createVisualScanning = ({
     board.targets = items.map(createTarget);
     suppressTargets();
     showText('search');
-    Object.assign(timer, {remainingMs: searchTimeoutMs, onTimeout: endSearch});
+    startTimer(searchTimeoutMs, endSearch);
   };
 
   startSearch();

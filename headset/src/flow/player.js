@@ -41,6 +41,7 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
   let lastBreakMs = 0;
   let lastCheckpointMs = 0;
   let isCalibrationPending = false;
+  let isInputPending = false;
 
   const setState = changes => {
     state = {...state, ...changes};
@@ -93,6 +94,10 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
   };
 
   const handlePlayingTick = () => {
+    if (isInputPending) {
+      isInputPending = false;
+      clock.recordInput();
+    }
     const activeMs = clock.getActiveMs();
     if (getElapsedSec() === job.durationSec) {
       finishJob();
@@ -166,7 +171,10 @@ export const createPlayer = ({job, onChange, onUpdate, onClose}) => {
       }
     },
     resume: () => setPhase(getEntryPhase()),
-    recordInput: clock.recordInput,
+    /** Called in every frame with movement. Reading the clock allocates, so the next tick does that. */
+    recordInput: () => {
+      isInputPending = true;
+    },
     recordResult: result =>
       setState({tally: rules.recordResult(state.tally, result)}),
     offerRest: () => {

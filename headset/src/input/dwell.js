@@ -8,20 +8,21 @@ export const createDwell = () => {
 
   /** Returns whether `target` is selected in this frame. */
   dwell.advance = (target, deltaMs, holdMs) => {
+    let isSelected = false;
     if (target !== dwell.target) {
       dwell.target = target;
       dwell.progress = 0;
       dwell.isArmed = target !== null && !isSuppressed;
     } else if (dwell.isArmed) {
       dwell.progress += deltaMs / holdMs;
+      isSelected = dwell.progress >= 1;
     }
     isSuppressed = false;
-    if (dwell.progress < 1) {
-      return false;
+    if (isSelected) {
+      dwell.progress = 0;
+      dwell.isArmed = false;
     }
-    dwell.progress = 0;
-    dwell.isArmed = false;
-    return true;
+    return isSelected;
   };
 
   /** Ignores a target that is new in the next frame, since it appeared under a resting pointer. */

@@ -1,7 +1,6 @@
 import {Matrix4, Vector3} from 'three';
 
 import {createHandModel} from '../scene/handModel';
-import {HAND_SHAPES} from '../scene/handShapes';
 import {HAND_COLORS} from '../theme';
 
 const INPUT_SLOT_COUNT = 2;
@@ -33,6 +32,7 @@ export const createHands = ({xr, stage, handScenes}) => {
   const handsBySide = {left, right};
   const worldToStage = new Matrix4();
   const matrix = new Matrix4();
+  const gripPose = {shapeName: 'fist', extent: 0};
   left.model.object.name = 'leftHand';
   right.model.object.name = 'rightHand';
   stage.add(left.model.object, right.model.object);
@@ -82,7 +82,8 @@ export const createHands = ({xr, stage, handScenes}) => {
         .copyPosition(slot.grip.matrix)
         .premultiply(worldToStage);
       model.positionWrist(matrix);
-      model.applyShape(HAND_SHAPES.fist, squeeze?.value ?? 0);
+      gripPose.extent = squeeze?.value ?? 0;
+      model.applyPose(gripPose);
     }
     matrix.multiplyMatrices(worldToStage, slot.ray.matrix);
     hand.rayOrigin.setFromMatrixPosition(matrix);

@@ -11,8 +11,7 @@ import {RENDER_ORDER, colors} from '../theme';
 
 const RING_SEGMENT_COUNT = 48;
 const INDICES_PER_SEGMENT = 6;
-const RIGHT = new Vector3(1, 0, 0);
-const UP = new Vector3(0, 1, 0);
+const MATRIX_Z_AXIS_OFFSET = 8;
 
 /** A dot with a ring that fills during a dwell, and a beam from a distant hand. */
 export const createCursor = stage => {
@@ -59,8 +58,11 @@ export const createCursor = stage => {
       );
       beam.visible = beamOrigin !== null;
       if (beam.visible) {
-        direction.subVectors(position, beamOrigin);
-        beam.matrix.makeBasis(RIGHT, UP, direction).setPosition(beamOrigin);
+        // Matrix4.makeBasis would box the coordinates of `direction`.
+        direction
+          .subVectors(position, beamOrigin)
+          .toArray(beam.matrix.elements, MATRIX_Z_AXIS_OFFSET);
+        beam.matrix.setPosition(beamOrigin);
         beam.matrixWorldNeedsUpdate = true;
       }
     },

@@ -44,6 +44,14 @@ const linkBones = bones =>
     };
   });
 
+const alignWithParent = ({bone, parent, offset, rotation}) => {
+  bone.position
+    .copy(offset)
+    .applyQuaternion(parent.quaternion)
+    .add(parent.position);
+  bone.quaternion.multiplyQuaternions(parent.quaternion, rotation);
+};
+
 /** Returns a hand mesh that follows tracked joints, a shape or another model. */
 export const createHandModel = (handScenes, side, color) => {
   const object = clone(handScenes[side]);
@@ -57,8 +65,8 @@ export const createHandModel = (handScenes, side, color) => {
   const wristInGripSpace = wrist.clone();
   const links = linkBones(bones);
   const rotationsByShape = new Map(
-    Object.values(HAND_SHAPES).map(shape => [
-      shape,
+    Object.entries(HAND_SHAPES).map(([shapeName, shape]) => [
+      shapeName,
       listRotations(shape, side),
     ]),
   );
@@ -68,11 +76,6 @@ export const createHandModel = (handScenes, side, color) => {
     bone.position.copy(source.position).applyMatrix4(matrix);
     bone.quaternion.setFromRotationMatrix(matrix).multiply(source.quaternion);
   };
-
-  const rotateBone = (bone, {axis, angleRad}, extent) =>
-    bone.quaternion.multiply(
-      rotation.setFromAxisAngle(axis, angleRad * extent),
-    );
 
   return {
     object,
@@ -88,21 +91,16 @@ export const createHandModel = (handScenes, side, color) => {
     positionWrist: gripMatrix =>
       transformBone(wrist, wristInGripSpace, gripMatrix),
 
-    /** Bends the hand from its wrist. `extent` runs from 0 (flat) to 1. */
-    applyShape: (shape, extent) => {
-      const rotations = rotationsByShape.get(shape);
-      rotateBone(wrist, rotations[0], extent);
-      for (let index = 0; index < links.length; index += 1) {
-        const link = links[index];
-        link.bone.position
-          .copy(link.offset)
-          .applyQuaternion(link.parent.quaternion)
-          .add(link.parent.position);
-        link.bone.quaternion.multiplyQuaternions(
-          link.parent.quaternion,
-          link.rotation,
-        );
-        rotateBone(link.bone, rotations[index + 1], extent);
+    /** Bends the hand from its wrist. `pose` is {shapeName, extent}, from 0 (flat) to 1. */
+    applyPose: pose => {
+      const rotations = rotationsByShape.get(pose.shapeName);
+      for (let index = 0; index < bones.length; index += 1) {
+        if (index > 0) {
+          alignWithParent(links[index - 1]);
+        }
+        const {axis, angleRad} = rotations[index];
+        rotation.setFromAxisAngle(axis, angleRad * pose.extent);
+        bones[index].quaternion.multiply(rotation);
       }
     },
 
