@@ -79,7 +79,7 @@ module.exports = [
     languageOptions: {globals: globals.node},
   },
   {
-    files: ['dev/**/*.js', 'headset/**/*.js', 'e2e/**'],
+    files: ['dev/**/*.js', 'headset/**/*.js', 'e2e/**', 'benchmarks/**/*.js'],
     languageOptions: {globals: globals.browser},
   },
   {files: ['mobile/testing/**'], languageOptions: {globals: globals.jest}},

@@ -14,8 +14,11 @@ const SCRIPT_PATHS = ['iwer/build/iwer.js', './emulatedWearer.js'].map(
 export const getClientUrl = () => `${process.env.PREVIEW_API_URL}/headset/`;
 
 export const test = baseTest.extend({
+  /** If true, frames and timers run only when a step of clientSteps.mjs advances the clock. */
+  isClockPaused: [true, {option: true}],
+
   /** The unpaired client. Fails its test on an error, or on a request to another origin. */
-  headsetPage: async ({browser}, provide) => {
+  headsetPage: async ({browser, isClockPaused}, provide) => {
     const context = await browser.newContext({viewport: VIEWPORT});
     const page = await context.newPage();
     const errors = [];
@@ -28,9 +31,10 @@ export const test = baseTest.extend({
       }
     });
     page.on('request', request => origins.add(new URL(request.url()).origin));
-    // Frames and timers run only when a step of clientSteps.mjs advances this clock.
-    await page.clock.install({time: 0});
-    await page.clock.pauseAt(Date.now());
+    if (isClockPaused) {
+      await page.clock.install({time: 0});
+      await page.clock.pauseAt(Date.now());
+    }
     for (const path of SCRIPT_PATHS) {
       await page.addInitScript({path});
     }
