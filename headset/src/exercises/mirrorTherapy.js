@@ -1,15 +1,17 @@
 import {createPacedSet, getPacedPosition, mirrorTherapy} from 'exercise-core';
+import {
+  computeSmoothstep,
+  interpolateNumber,
+} from 'exercise-core/paced/figure/kinematics.js';
 
 import {createFingerMovementDetector} from './fingerMovement';
 import {createMirrorGuide} from './mirrorGuide';
-import {OPPOSITE_SIDES} from '../flow/exercises';
+import {OPPOSITE_SIDES} from '../../../mobile/src/therapy/bodySide';
 
 /** Eases the extent of `pose` from the start of `step` to its end. */
 const interpolatePose = (pose, step, elapsedMs) => {
-  const {startMs, endMs, fromExtent, toExtent} = step;
-  const progress = (elapsedMs - startMs) / (endMs - startMs);
-  const share = (1 - Math.cos(Math.PI * progress)) / 2;
-  pose.extent = fromExtent + (toExtent - fromExtent) * share;
+  const progress = computeSmoothstep(elapsedMs, step.startMs, step.endMs);
+  pose.extent = interpolateNumber(step.fromExtent, step.toExtent, progress);
 };
 
 /**

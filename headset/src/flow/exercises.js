@@ -1,6 +1,6 @@
 import {mirrorTherapy, reachAndDrag, visualScanning} from 'exercise-core';
 
-export const OPPOSITE_SIDES = {left: 'right', right: 'left'};
+import {OPPOSITE_SIDES} from '../../../mobile/src/therapy/bodySide';
 
 /** `workingSides` maps the affected side to the hand that plays. Without an entry, either hand does. */
 export const EXERCISES = {

@@ -1,4 +1,4 @@
-const OPPOSITE_SIDES = {left: 'right', right: 'left'};
+export const OPPOSITE_SIDES = {left: 'right', right: 'left'};
 
 const getMovingSide = ({id, bodySide}, affectedSide) => {
   // The affected hand rests behind the mirror.
