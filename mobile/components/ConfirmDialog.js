@@ -11,6 +11,7 @@ const ConfirmDialog = ({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  isConfirmDisabled,
   mutation,
   onConfirm,
   children,
@@ -25,6 +26,7 @@ const ConfirmDialog = ({
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
+          disabled={isConfirmDisabled}
           isLoading={mutation?.isPending}
           onPress={() => onConfirm()}
         />

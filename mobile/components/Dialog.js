@@ -1,20 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 
 import AppText from './AppText';
 import {useAnnouncement} from './useAnnouncement';
 import {useThemedStyles} from '../src/theme';
 import {useHiddenBackground} from '../src/theme/DialogBackground';
-
-const WIDTH_RATIO = 0.92;
-const MAX_WIDTH_DP = 480;
+import {useOverlayWidth} from '../src/theme/useOverlayWidth';
 
 /**
  * A modal card, open while it is mounted. Pass `isDismissable={false}` while it
@@ -23,11 +15,7 @@ const MAX_WIDTH_DP = 480;
 const Dialog = ({title, message, isDismissable = true, onClose, children}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  // On iOS, Paper applies maxWidth and maxHeight to an inner view only.
-  const width = Math.min(
-    WIDTH_RATIO * useWindowDimensions().width,
-    MAX_WIDTH_DP,
-  );
+  const width = useOverlayWidth();
   useHiddenBackground();
   useAnnouncement(title);
 

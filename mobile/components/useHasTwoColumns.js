@@ -5,6 +5,6 @@ import {useTheme} from '../src/theme';
 /** True on a tablet in landscape, unless neglect would hide one of the columns. */
 export const useHasTwoColumns = () => {
   const {width, height} = useWindowDimensions();
-  const {isWide, isShort, neglectSide} = useTheme();
-  return isWide && width > height && !isShort && !neglectSide;
+  const {isTablet, neglectSide} = useTheme();
+  return isTablet && width > height && !neglectSide;
 };

@@ -1,20 +1,16 @@
 import {createContext, useCallback, useContext, useState} from 'react';
-import {AccessibilityInfo, StyleSheet, useWindowDimensions} from 'react-native';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
-const WIDTH_RATIO = 0.92;
-const MAX_WIDTH_DP = 480;
+import {useOverlayWidth} from '../theme/useOverlayWidth';
+
 const TOAST_DURATION_MS = 4000;
 
 const ToastContext = createContext(null);
 
 export const ToastProvider = ({children}) => {
   const [toast, setToast] = useState({message: '', isVisible: false});
-  // On iOS, Paper applies maxWidth to an inner view only.
-  const width = Math.min(
-    WIDTH_RATIO * useWindowDimensions().width,
-    MAX_WIDTH_DP,
-  );
+  const width = useOverlayWidth();
 
   const showToast = useCallback(message => {
     setToast({message, isVisible: true});

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import Banner from '../../../../components/Banner';
 import Button from '../../../../components/Button';
+import ConfirmDialog from '../../../../components/ConfirmDialog';
 import Dialog from '../../../../components/Dialog';
 import ErrorBanner from '../../../../components/ErrorBanner';
 import SwitchField from '../../../../components/fields/SwitchField';
@@ -54,31 +55,21 @@ const DeletionDialog = ({patient, onClose}) => {
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('records.deletion.confirmTitle', {name: patient.displayName})}
       message={t('records.deletion.confirmMessage')}
+      confirmLabel={t('records.deletion.confirm')}
+      isDestructive
+      isConfirmDisabled={!isConfirmed}
+      mutation={deletion}
+      onConfirm={() => deletion.mutate()}
       onClose={onClose}>
       <SwitchField
         label={t('records.deletion.understood')}
         value={isConfirmed}
         onChange={setIsConfirmed}
       />
-      <ErrorBanner error={deletion.error} />
-      <Column gap={8}>
-        <Button
-          variant="danger"
-          label={t('records.deletion.confirm')}
-          disabled={!isConfirmed}
-          isLoading={deletion.isPending}
-          onPress={() => deletion.mutate()}
-        />
-        <Button
-          variant="outline"
-          label={t('common.cancel')}
-          onPress={onClose}
-        />
-      </Column>
-    </Dialog>
+    </ConfirmDialog>
   );
 };
 
