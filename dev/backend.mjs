@@ -36,6 +36,18 @@ export const runPython = pythonArguments => {
   }
 };
 
+const replacePath = (url, pathname) =>
+  Object.assign(new URL(url), {pathname}).href;
+
+/** Points later child processes at `databaseName`, and at the test Redis database. */
+export const selectTestDatabases = databaseName => {
+  const {DATABASE_URL, REDIS_URL, TEST_REDIS_DATABASE} = process.env;
+  Object.assign(process.env, {
+    DATABASE_URL: replacePath(DATABASE_URL, databaseName),
+    REDIS_URL: replacePath(REDIS_URL, TEST_REDIS_DATABASE),
+  });
+};
+
 export const prepareDatabase = () => {
   runPython(['-m', 'dev.database', 'create']);
   runPython(['manage.py', 'migrate', '--verbosity', '0']);

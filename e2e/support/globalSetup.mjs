@@ -11,6 +11,7 @@ import {
   ROOT_DIRECTORY,
   prepareDatabase,
   runPython,
+  selectTestDatabases,
   startPython,
 } from '../../dev/backend.mjs';
 
@@ -30,9 +31,6 @@ const PREVIEW_ARGUMENTS = listViteArguments(
 );
 const HEADSET_ARGUMENTS = listViteArguments('headset', HEADSET_BUILD_DIRECTORY);
 
-const replacePath = (url, pathname) =>
-  Object.assign(new URL(url), {pathname}).href;
-
 const waitForUrl = url =>
   expect(async () => expect((await fetch(url)).ok).toBe(true)).toPass({
     timeout: 120000,
@@ -51,15 +49,8 @@ const startServers = async () => {
     await getPort(),
     await getPort(),
   ];
+  selectTestDatabases(`mendway_e2e_${apiPort}`);
   Object.assign(process.env, {
-    DATABASE_URL: replacePath(
-      process.env.DATABASE_URL,
-      `mendway_e2e_${apiPort}`,
-    ),
-    REDIS_URL: replacePath(
-      process.env.REDIS_URL,
-      process.env.TEST_REDIS_DATABASE,
-    ),
     EMAIL_URL: `smtp://127.0.0.1:${mailPort}`,
     HEADSET_BUILD_DIRECTORY,
     PREVIEW_API_URL: `http://127.0.0.1:${apiPort}`,
