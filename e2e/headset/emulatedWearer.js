@@ -66,8 +66,12 @@
 
   const moveFingertip = (side, destination) => {
     const {position} = getInput(side);
+    const tip = getFingertipPosition(side);
+    // Passing other types to the client's Vector3.add would make it allocate in the frame loop.
     position.set(
-      ...getFingertipPosition(side).negate().add(destination).add(position),
+      position.x + destination.x - tip.x,
+      position.y + destination.y - tip.y,
+      position.z + destination.z - tip.z,
     );
     return waitForFrame();
   };
@@ -137,7 +141,8 @@
       const start = center.clone().setX(center.x + 0.002);
       const end = getPosition(await waitForObject('target'));
       const half = end.clone().sub(start).divideScalar(2);
-      const corner = start.clone().add(half).add({x: -half.y, y: half.x, z: 0});
+      const perpendicular = half.clone().set(-half.y, half.x, 0);
+      const corner = start.clone().add(half).add(perpendicular);
 
       await moveFingertip(side, start);
       await waitUntil(() => !getPosition(object).equals(center));
