@@ -29,6 +29,7 @@ export const createBurst = board => {
       burst.diameter = diameter;
       burst.elapsedMs = 0;
     },
+    // Also runs while the ring is hidden, so that V8 optimizes it early.
     update: deltaMs => {
       burst.elapsedMs = Math.min(burst.elapsedMs + deltaMs, BURST_DURATION_MS);
       renderBurst(burst);
