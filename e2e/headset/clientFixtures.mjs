@@ -24,9 +24,9 @@ export const test = baseTest.extend({
     const errors = [];
     const origins = new Set();
     page.on('pageerror', error => errors.push(error.stack));
-    // iwer catches the errors of a frame, and logs them.
+    // iwer logs the errors of a frame, and three.js those of a shader.
     page.on('console', message => {
-      if (/^\w*Error:/.test(message.text())) {
+      if (/^\w*Error:|Shader Error/.test(message.text())) {
         errors.push(message.text());
       }
     });

@@ -1,38 +1,63 @@
-import {RingGeometry} from 'three';
+import {Color, Mesh, RingGeometry, ShaderMaterial} from 'three';
 
-import {createFlatMesh} from '../scene/flatMesh';
 import {RENDER_ORDER, colors} from '../theme';
 
 const BURST_DURATION_MS = 450;
-const GROWTH_SHARE = 0.65;
 
-const renderBurst = ({ring, diameter, elapsedMs}) => {
-  const progress = elapsedMs / BURST_DURATION_MS;
-  ring.scale.setScalar(diameter * (1 + GROWTH_SHARE * progress));
-  ring.material.opacity = 1 - progress;
-  ring.visible = progress < 1;
-};
+// The shaders animate the ring, so JavaScript has no fractional number to box.
+const VERTEX_SHADER = `
+  const float GROWTH_SHARE = 0.65;
+  uniform float elapsedMs;
+  uniform float durationMs;
+  varying float opacity;
 
-/** A ring that widens and fades around a success. */
+  void main() {
+    float progress = elapsedMs / durationMs;
+    vec3 scaledPosition = position * (1.0 + GROWTH_SHARE * progress);
+    opacity = 1.0 - progress;
+    gl_Position = projectionMatrix * modelViewMatrix * vec4(scaledPosition, 1.0);
+  }
+`;
+
+const FRAGMENT_SHADER = `
+  uniform vec3 color;
+  varying float opacity;
+
+  void main() {
+    gl_FragColor = vec4(color, opacity);
+    #include <colorspace_fragment>
+  }
+`;
+
+/**
+ * A ring that widens and fades around a success. It is also drawn while fully
+ * transparent, so that compiling its shaders does not stall the first success.
+ */
 export const createBurst = board => {
-  const ring = createFlatMesh(new RingGeometry(0.46, 0.5, 48), {
-    color: colors.accent,
-    renderOrder: RENDER_ORDER.effect,
+  const elapsedMs = {value: BURST_DURATION_MS};
+  const material = new ShaderMaterial({
+    uniforms: {
+      elapsedMs,
+      durationMs: {value: BURST_DURATION_MS},
+      color: {value: new Color(colors.accent)},
+    },
+    vertexShader: VERTEX_SHADER,
+    fragmentShader: FRAGMENT_SHADER,
+    transparent: true,
+    depthWrite: false,
   });
-  const burst = {ring, diameter: 1, elapsedMs: BURST_DURATION_MS};
-  renderBurst(burst);
+  const ring = new Mesh(new RingGeometry(0.46, 0.5, 48), material);
+  Object.assign(ring, {frustumCulled: false, renderOrder: RENDER_ORDER.effect});
   board.group.add(ring);
 
   return {
     showBurst: ({x, y, diameter}) => {
       ring.position.set(x, y, 0);
-      burst.diameter = diameter;
-      burst.elapsedMs = 0;
+      ring.scale.setScalar(diameter);
+      elapsedMs.value = 0;
     },
-    // Also runs while the ring is hidden, so that V8 optimizes it early.
     update: deltaMs => {
-      burst.elapsedMs = Math.min(burst.elapsedMs + deltaMs, BURST_DURATION_MS);
-      renderBurst(burst);
+      elapsedMs.value = Math.min(elapsedMs.value + deltaMs, BURST_DURATION_MS);
     },
   };
 };
