@@ -12,10 +12,6 @@ const APPROACH_DISTANCE_M = 0.12;
 const TREMOR_MARGIN_DP = 16;
 const HOVER_SCALE = 1.05;
 
-const isOverTarget = (point, target, margin) =>
-  Math.abs(point.x - target.object.position.x) <= target.width / 2 + margin &&
-  Math.abs(point.y - target.object.position.y) <= target.height / 2 + margin;
-
 /**
  * Lets `hand` select the targets of `surfaces` in three ways: by touching one,
  * by pointing at it for a moment, or by pointing with a pinch or the trigger.
@@ -23,7 +19,7 @@ const isOverTarget = (point, target, margin) =>
  */
 export const createPointer = ({hand, stage, surfaces}) => {
   const dwell = createDwell();
-  const cursor = createCursor(stage);
+  const cursor = createCursor({stage, dwell, beamOrigin: hand.tip});
   const point = new Vector3();
   const position = new Vector3();
   let isNear = false;
@@ -50,19 +46,22 @@ export const createPointer = ({hand, stage, surfaces}) => {
     return null;
   };
 
+  /** Returns the target under `point`. Where two overlap, the current one stays. */
   const findTarget = ({targets}) => {
-    if (
-      targets.includes(dwell.target) &&
-      isOverTarget(point, dwell.target, TREMOR_MARGIN_DP)
-    ) {
-      return dwell.target;
-    }
+    let foundTarget = null;
     for (let index = 0; index < targets.length; index += 1) {
-      if (isOverTarget(point, targets[index], 0)) {
-        return targets[index];
+      const target = targets[index];
+      const center = target.object.position;
+      const isCurrent = target === dwell.target;
+      const margin = isCurrent ? TREMOR_MARGIN_DP : 0;
+      const isUnderPoint =
+        Math.abs(point.x - center.x) <= target.width / 2 + margin &&
+        Math.abs(point.y - center.y) <= target.height / 2 + margin;
+      if (isUnderPoint && (isCurrent || foundTarget === null)) {
+        foundTarget = target;
       }
     }
-    return null;
+    return foundTarget;
   };
 
   const update = deltaMs => {
@@ -82,7 +81,7 @@ export const createPointer = ({hand, stage, surfaces}) => {
 
     if (surface) {
       surface.unprojectPoint(point, position);
-      cursor.show(position, dwell, isNear ? null : hand.tip);
+      cursor.show(position, !isNear);
     } else {
       cursor.hide();
     }

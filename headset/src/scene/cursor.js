@@ -1,26 +1,36 @@
 import {
   CircleGeometry,
   CylinderGeometry,
+  DoubleSide,
   Group,
+  Mesh,
+  MeshBasicMaterial,
   RingGeometry,
   Vector3,
 } from 'three';
 
-import {createFlatMesh} from './flatMesh';
 import {RENDER_ORDER, colors} from '../theme';
 
 const RING_SEGMENT_COUNT = 48;
 const INDICES_PER_SEGMENT = 6;
 const MATRIX_Z_AXIS_OFFSET = 8;
 
-/** A dot with a ring that fills during a dwell, and a beam from a distant hand. */
-export const createCursor = stage => {
-  const createPart = (geometry, color, opacity) =>
-    createFlatMesh(geometry, {
-      color,
-      opacity,
-      renderOrder: RENDER_ORDER.cursor,
-    });
+const createPart = (geometry, color, opacity = 1) => {
+  const material = new MeshBasicMaterial({
+    color,
+    opacity,
+    transparent: true,
+    depthWrite: false,
+    side: DoubleSide,
+    forceSinglePass: true,
+  });
+  const mesh = new Mesh(geometry, material);
+  mesh.renderOrder = RENDER_ORDER.cursor;
+  return mesh;
+};
+
+/** A dot with a ring that fills during `dwell`, and a beam from the vector `beamOrigin`. */
+export const createCursor = ({stage, dwell, beamOrigin}) => {
   const ring = createPart(
     new RingGeometry(
       0.013,
@@ -49,22 +59,21 @@ export const createCursor = stage => {
   stage.add(marker, beam);
 
   return {
-    show: (position, dwell, beamOrigin) => {
+    show: (position, hasBeam) => {
       marker.visible = true;
       marker.position.copy(position);
       ring.geometry.setDrawRange(
         0,
         Math.floor(dwell.progress * RING_SEGMENT_COUNT) * INDICES_PER_SEGMENT,
       );
-      beam.visible = beamOrigin !== null;
-      if (beam.visible) {
-        // Matrix4.makeBasis would box the coordinates of `direction`.
-        direction
-          .subVectors(position, beamOrigin)
-          .toArray(beam.matrix.elements, MATRIX_Z_AXIS_OFFSET);
-        beam.matrix.setPosition(beamOrigin);
-        beam.matrixWorldNeedsUpdate = true;
-      }
+      // A hidden beam is updated too, because V8 deoptimizes on the first use of a branch.
+      beam.visible = hasBeam;
+      // Matrix4.makeBasis would box the coordinates of `direction`.
+      direction
+        .subVectors(position, beamOrigin)
+        .toArray(beam.matrix.elements, MATRIX_Z_AXIS_OFFSET);
+      beam.matrix.setPosition(beamOrigin);
+      beam.matrixWorldNeedsUpdate = true;
     },
     hide: () => {
       marker.visible = false;
